@@ -1,0 +1,19 @@
+import type { TFunction } from 'i18next';
+import type { Language } from '~/i18n/languages';
+import type { Attribute, AttributeValue } from '../entities';
+import { formatDecimal } from '../numbers';
+import { formatDate } from '../time/formatTime';
+
+/** Formats a value so that it can stand without its attribute's label, as in a list row. */
+export function formatAttributeValue(
+  attribute: Attribute,
+  value: AttributeValue,
+  language: Language,
+  t: TFunction,
+): string {
+  if (typeof value === 'boolean')
+    return `${attribute.label}: ${t(value ? 'common.yes' : 'common.no')}`;
+  if (typeof value === 'number')
+    return [formatDecimal(value, language), attribute.unit].filter(Boolean).join('\u00a0');
+  return attribute.type === 'date' ? formatDate(value, language) : value;
+}

@@ -1,0 +1,138 @@
+import type {
+  AttributeValues,
+  Coordinates,
+  Excursion,
+  Find,
+  Identification,
+  Position,
+} from '../entities';
+import { NO_POSITION, toManualPosition } from '../position/location';
+import { pickIdentification } from '../taxa/identification';
+import {
+  getDeviceTime,
+  type LocalTime,
+  setWallClock,
+  toCalendarDate,
+  toWallClock,
+} from '../time/localTime';
+
+export const MAX_COUNT = 9_999_999;
+
+/** The state of the find form. It is stored as JSON, so that it survives a termination. */
+export interface FindDraft {
+  findId: string;
+  excursionId: string;
+  templateId: string;
+  identification: Identification | null;
+  position: Position;
+  observedTime: LocalTime;
+  countText: string;
+  values: AttributeValues;
+  notes: string;
+}
+
+/** What the caller of the find form already knows about a new find. */
+export interface FindPrefill {
+  identification?: Identification;
+  /** Gives the find a manual position. */
+  coordinates?: Coordinates;
+  count?: number | null;
+}
+
+export interface FindDraftErrors {
+  identification?: 'required';
+  count?: 'invalid';
+}
+
+export function getObservedTime(find: Pick<Find, 'observedAt' | 'utcOffsetMinutes'>): LocalTime {
+  return { timestampMs: find.observedAt, utcOffsetMinutes: find.utcOffsetMinutes };
+}
+
+export function isActiveExcursion({ startedAt, endedAt }: Excursion): boolean {
+  return startedAt !== null && endedAt === null;
+}
+
+/** A find for an earlier day is being entered afterwards, and so somewhere else. */
+export function isRetrospectiveEntry(excursion: Excursion, nowMs: number): boolean {
+  return !isActiveExcursion(excursion) && excursion.date < toCalendarDate(getDeviceTime(nowMs));
+}
+
+export function createFindDraft(
+  findId: string,
+  excursion: Excursion,
+  prefill: FindPrefill,
+  nowMs: number,
+): FindDraft {
+  const now = getDeviceTime(nowMs);
+  return {
+    findId,
+    excursionId: excursion.id,
+    templateId: excursion.templateId,
+    identification: prefill.identification ?? null,
+    position: prefill.coordinates ? toManualPosition(prefill.coordinates) : NO_POSITION,
+    observedTime: isRetrospectiveEntry(excursion, nowMs)
+      ? setWallClock(now, excursion.date + toWallClock(now).slice(excursion.date.length))
+      : now,
+    countText: String(prefill.count ?? ''),
+    values: {},
+    notes: '',
+  };
+}
+
+export function toFindDraft(find: Find): FindDraft {
+  const { lat, lon, accuracyM, altitudeM, altitudeDatum, positionSource } = find;
+  return {
+    findId: find.id,
+    excursionId: find.excursionId,
+    templateId: find.templateId,
+    identification: pickIdentification(find),
+    position: { lat, lon, accuracyM, altitudeM, altitudeDatum, positionSource },
+    observedTime: getObservedTime(find),
+    countText: String(find.count ?? ''),
+    values: find.values,
+    notes: find.notes,
+  };
+}
+
+/** Returns null for empty text, and undefined if `text` is no integer from 0 to `MAX_COUNT`. */
+export function parseCount(text: string): number | null | undefined {
+  const trimmedText = text.trim();
+  if (trimmedText === '') return null;
+  return /^\d+$/.test(trimmedText) && Number(trimmedText) <= MAX_COUNT
+    ? Number(trimmedText)
+    : undefined;
+}
+
+/** Validates `draft` and converts it. `savedFind` is the find that it edits, if any. */
+export function toFind(
+  draft: FindDraft,
+  savedFind: Find | null,
+  nowMs: number,
+): { find: Find } | { errors: FindDraftErrors } {
+  const { identification } = draft;
+  const count = parseCount(draft.countText);
+  if (!identification || count === undefined) {
+    return {
+      errors: {
+        identification: identification ? undefined : 'required',
+        count: count === undefined ? 'invalid' : undefined,
+      },
+    };
+  }
+  return {
+    find: {
+      id: draft.findId,
+      excursionId: draft.excursionId,
+      templateId: draft.templateId,
+      ...pickIdentification(identification),
+      ...draft.position,
+      observedAt: draft.observedTime.timestampMs,
+      utcOffsetMinutes: draft.observedTime.utcOffsetMinutes,
+      count,
+      values: draft.values,
+      notes: draft.notes.trim(),
+      createdAt: savedFind?.createdAt ?? nowMs,
+      updatedAt: nowMs,
+    },
+  };
+}
