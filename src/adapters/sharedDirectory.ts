@@ -1,0 +1,4 @@
+import type { SharedDirectoryService } from '~/services/sharedDirectory';
+
+// TODO: not implemented yet.
+export const sharedDirectory: SharedDirectoryService = {};

@@ -1,0 +1,60 @@
+import type { ReactElement, ReactNode } from 'react';
+import { type AccessibilityProps, Pressable, View } from 'react-native';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const ROW_CLASSES =
+  'min-h-14 flex-row items-center gap-3 border-b border-inset bg-surface px-4 py-2';
+
+export interface ListRowProps extends AccessibilityProps {
+  title: string;
+  description?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Only a row that opens another screen or a picker has a chevron. */
+  hasChevron?: boolean;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  description,
+  leading,
+  trailing,
+  hasChevron = false,
+  onPress,
+  ...accessibilityProps
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {leading}
+      <View className="flex-1">
+        <Text weight="semibold">{title}</Text>
+        {description ? (
+          <Text variant="metadata" color="secondary">
+            {description}
+          </Text>
+        ) : null}
+      </View>
+      {trailing}
+      {hasChevron && <Icon name="chevron-forward" size={18} />}
+    </>
+  );
+  if (!onPress) {
+    return (
+      <View className={ROW_CLASSES} {...accessibilityProps}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      className={`${ROW_CLASSES} active:bg-inset`}
+      {...accessibilityProps}
+    >
+      {content}
+    </Pressable>
+  );
+}

@@ -1,0 +1,8 @@
+/** Shared by every FlashList inside a tab. */
+export const TAB_LIST_PROPS = {
+  keyboardShouldPersistTaps: 'handled',
+  // FlashList would otherwise hold the first visible row still, and hide a new row above it.
+  maintainVisibleContentPosition: { disabled: true },
+  // The last row scrolls clear of the tab bar's raised button.
+  contentContainerStyle: { paddingBottom: 24 },
+} as const;

@@ -1,0 +1,6 @@
+export type BackupRoutes = {
+  Backup: undefined;
+};
+
+// TODO: not implemented yet.
+export const backupRoutes = <></>;

@@ -1,0 +1,6 @@
+export type DatabaseRoutes = {
+  Databases: undefined;
+};
+
+// TODO: not implemented yet.
+export const databaseRoutes = <></>;

@@ -1,0 +1,6 @@
+export type MonitoringRoutes = {
+  Site: { siteId: string };
+};
+
+// TODO: not implemented yet.
+export const monitoringRoutes = <></>;

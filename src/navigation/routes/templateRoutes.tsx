@@ -1,0 +1,6 @@
+export type TemplateRoutes = {
+  Templates: undefined;
+};
+
+// TODO: not implemented yet.
+export const templateRoutes = <></>;

@@ -1,0 +1,4 @@
+// TODO: not implemented yet.
+export function ImportJobToast(): null {
+  return null;
+}

@@ -1,0 +1,41 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryView } from '~/components/ui/QueryView';
+import { Screen } from '~/components/ui/Screen';
+import { useQuery } from '~/hooks/useQuery';
+import type { FindPrefill } from '~/lib/finds/findDraft';
+import { createId } from '~/lib/ids';
+import type { RootScreenProps } from '~/navigation/types';
+import { loadFindForm } from '~/operations/findForm';
+import { FindForm } from './FindForm';
+
+interface OpenFind {
+  findId: string;
+  prefill: FindPrefill;
+}
+
+/** Shows one find after another, so that "Save and next" and stepping never grow the stack. */
+export function FindFormScreen({ route }: RootScreenProps<'FindForm'>): ReactElement {
+  const { t } = useTranslation();
+  const { excursionId, findId, ...prefill } = route.params;
+  const [openFind, setOpenFind] = useState<OpenFind>(() => ({
+    findId: findId ?? createId(),
+    prefill,
+  }));
+  const query = useQuery(loadFindForm, excursionId, openFind.findId, openFind.prefill);
+
+  if (!query.data) {
+    return (
+      <Screen title={t(findId ? 'find.editTitle' : 'find.newTitle')} dismissal="close">
+        <QueryView query={query} />
+      </Screen>
+    );
+  }
+  return (
+    <FindForm
+      key={query.data.initialDraft.findId}
+      data={query.data}
+      onOpenFind={(nextFindId) => setOpenFind({ findId: nextFindId, prefill: {} })}
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { countFindPhotos } from '~/db/findPhotos';
+import { useFeedback } from '~/hooks/useFeedback';
+import type { PositionCapture } from '~/hooks/usePositionCapture';
+import { useDatabase } from '~/hooks/useRecordStorage';
+import type { PhotoDisposal } from '~/operations/findDeletion';
+
+interface FindDialogs {
+  /** Resolves with true if the find has a position, or the user confirms that it has none. */
+  confirmPosition(): Promise<boolean>;
+  /** Resolves with what to do with the draft's photos, or with null to keep editing. */
+  confirmDiscard(): Promise<PhotoDisposal | null>;
+}
+
+export function useFindDialogs(
+  findId: string,
+  isNew: boolean,
+  capture: PositionCapture,
+): FindDialogs {
+  const { t } = useTranslation();
+  const database = useDatabase();
+  const { showDialog } = useFeedback();
+
+  async function confirmPosition(): Promise<boolean> {
+    if (capture.position.positionSource !== 'none' || capture.status === 'omitted') return true;
+    const choice = await showDialog({
+      title: t('find.noPositionTitle'),
+      message: t('find.noPositionMessage'),
+      actions: [
+        { value: 'map', label: t('position.placeOnMap') },
+        { value: 'save', label: t('find.saveWithoutPosition'), variant: 'tinted' },
+      ],
+    });
+    if (choice === 'map') capture.pickOnMap();
+    return choice === 'save';
+  }
+
+  async function confirmDiscard(): Promise<PhotoDisposal | null> {
+    // A saved find's photos are already stored with it.
+    const count = isNew ? await countFindPhotos(database, findId) : 0;
+    return showDialog<PhotoDisposal>({
+      title: t(isNew ? 'find.discardTitle' : 'common.discardTitle'),
+      message: t('common.discardMessage'),
+      cancelLabel: t('common.keepEditing'),
+      actions:
+        count === 0
+          ? [{ value: 'keepPhotos', label: t('common.discard'), variant: 'destructive' }]
+          : [
+              {
+                value: 'keepPhotos',
+                label: t('find.discardKeepPhotos', { count }),
+                variant: 'tinted',
+              },
+              {
+                value: 'deletePhotos',
+                label: t('find.discardWithPhotos', { count }),
+                variant: 'destructive',
+              },
+            ],
+    });
+  }
+
+  return { confirmPosition, confirmDiscard };
+}

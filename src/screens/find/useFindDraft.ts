@@ -1,0 +1,86 @@
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { deleteFindDraft, upsertFindDraft } from '~/db/findDrafts';
+import {
+  type MissingPositionStatus,
+  type PositionCapture,
+  usePositionCapture,
+} from '~/hooks/usePositionCapture';
+import { useDatabase } from '~/hooks/useRecordStorage';
+import { type FindDraft, toFindDraft } from '~/lib/finds/findDraft';
+import { NO_POSITION } from '~/lib/position/location';
+import type { FindFormData } from '~/operations/findForm';
+
+export interface FindDraftState {
+  draft: FindDraft;
+  capture: PositionCapture;
+  hasChanges: boolean;
+  updateDraft(changes: Partial<Omit<FindDraft, 'position'>>): void;
+  /** Stores even an empty new find, so that its photos have a form to return to. */
+  prepareForCamera(): void;
+  /** Runs `task`, which removes the stored draft. Unless it fails, nothing is stored again. */
+  closeDraft(task: () => Promise<void>): Promise<void>;
+}
+
+function getMissingPositionStatus({
+  savedFind,
+  isResumed,
+  isRetrospective,
+}: FindFormData): MissingPositionStatus {
+  if (savedFind) return 'omitted';
+  // In both cases the user may be far from the find by now.
+  return isResumed || isRetrospective ? 'none' : 'acquiring';
+}
+
+/** An automatic position alone does not make a new find worth keeping. */
+function hasDraftChanges(
+  draft: FindDraft,
+  { initialDraft, savedFind, isResumed }: FindFormData,
+): boolean {
+  if (savedFind) return JSON.stringify(draft) !== JSON.stringify(toFindDraft(savedFind));
+  if (isResumed || draft.identification) return true;
+  const position = draft.position.positionSource === 'gps' ? NO_POSITION : draft.position;
+  return JSON.stringify({ ...draft, position }) !== JSON.stringify(initialDraft);
+}
+
+/** Holds the form's state, and stores it with each change. */
+export function useFindDraft(initialData: FindFormData): FindDraftState {
+  const database = useDatabase();
+  const [fields, setFields] = useState(initialData.initialDraft);
+  const [hasDraftPhotos, setHasDraftPhotos] = useState(false);
+  const isClosedRef = useRef(false);
+  const capture = usePositionCapture(fields.position, getMissingPositionStatus(initialData));
+  const { position } = capture;
+  const draft = useMemo(() => ({ ...fields, position }), [fields, position]);
+  const hasChanges = hasDraftPhotos || hasDraftChanges(draft, initialData);
+
+  useEffect(() => {
+    if (isClosedRef.current) return;
+    database
+      .write(
+        (transaction) =>
+          hasChanges
+            ? upsertFindDraft(transaction, draft)
+            : deleteFindDraft(transaction, draft.findId),
+        { isSilent: true },
+      )
+      // The form still holds the draft, and saving it reports the same failure.
+      .catch(() => undefined);
+  }, [database, draft, hasChanges]);
+
+  return {
+    draft,
+    capture,
+    hasChanges,
+    updateDraft: (changes) => setFields((current) => ({ ...current, ...changes })),
+    prepareForCamera: () => setHasDraftPhotos(initialData.savedFind === null),
+    async closeDraft(task) {
+      isClosedRef.current = true;
+      try {
+        await task();
+      } catch (error) {
+        isClosedRef.current = false;
+        throw error;
+      }
+    },
+  };
+}
