@@ -1,0 +1,4 @@
+// TODO: not implemented yet.
+export function FakeMapView(): null {
+  return null;
+}

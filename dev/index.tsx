@@ -1,0 +1,27 @@
+import '@expo/metro-runtime';
+import '../global.css';
+import './preview/preview.css';
+import { registerRootComponent } from 'expo';
+import type { ReactElement } from 'react';
+import { App } from '~/App';
+import { startFileWorker } from './preview/browserFiles';
+import { ControlPanel } from './preview/ControlPanel';
+import { createPreviewServices } from './preview/createPreviewServices';
+import { PhoneFrame } from './preview/PhoneFrame';
+import { previewControls } from './preview/previewControls';
+
+const services = createPreviewServices();
+
+function Preview(): ReactElement {
+  return (
+    <div className="preview">
+      <PhoneFrame>
+        <App services={services} />
+      </PhoneFrame>
+      <ControlPanel services={services} />
+    </div>
+  );
+}
+
+window.previewControls = previewControls;
+void startFileWorker().then(() => registerRootComponent(Preview));

@@ -1,0 +1,11 @@
+const cleanupTasks: (() => unknown)[] = [];
+
+/** Runs `task` after the current test. Tasks run in reverse order of registration. */
+export function registerCleanup(task: () => unknown): void {
+  cleanupTasks.push(task);
+}
+
+afterEach(async () => {
+  jest.useRealTimers();
+  for (const task of cleanupTasks.splice(0).reverse()) await task();
+});

@@ -1,0 +1,145 @@
+import { type BrowserContext, chromium, type Locator, type Page } from '@playwright/test';
+import which from 'which';
+import type { Simulation } from '../../dev/fakes/simulation';
+import { createTemporaryDirectory, removeDirectory } from '../../dev/node/temporaryDirectory';
+import type { RecordSet } from '../../dev/records/recordSet';
+import { type PreviewServer, startPreviewServer } from './previewServer';
+
+export const PHONE_VIEWPORT = { width: 390, height: 844 };
+
+const ACTION_TIMEOUT_MS = 30_000;
+
+/** Drives the exported preview in Chromium, in a new browser profile: a fresh install. */
+export class PreviewApp {
+  private constructor(
+    readonly page: Page,
+    private readonly context: BrowserContext,
+    private readonly server: PreviewServer,
+    private readonly profileDirectory: string,
+  ) {}
+
+  static async launch(): Promise<PreviewApp> {
+    const server = await startPreviewServer();
+    const profileDirectory = createTemporaryDirectory();
+    // An incognito context keeps files in memory, and installs reference.db ten times slower.
+    const context = await chromium.launchPersistentContext(profileDirectory, {
+      executablePath: process.env.CHROMIUM_PATH ?? (await which('chromium')),
+      viewport: PHONE_VIEWPORT,
+      locale: 'en-GB',
+      timezoneId: 'Europe/Berlin',
+    });
+    context.setDefaultTimeout(ACTION_TIMEOUT_MS);
+    const page = context.pages()[0] ?? (await context.newPage());
+    return new PreviewApp(page, context, server, profileDirectory);
+  }
+
+  /** Starts the app, or starts it again as after a termination. */
+  async start(): Promise<void> {
+    await this.page.goto(this.server.url);
+    await this.page.getByRole('tablist').waitFor();
+  }
+
+  async close(): Promise<void> {
+    await this.context.close();
+    this.server.close();
+    removeDirectory(this.profileDirectory);
+  }
+
+  setSimulation(changes: Partial<Simulation>): Promise<void> {
+    return this.page.evaluate((values) => window.previewControls.setSimulation(values), changes);
+  }
+
+  /** Stores `records`, with a picture for each photo, and restarts the app. */
+  async insertRecords(records: RecordSet): Promise<void> {
+    // Playwright's own argument serialization is too slow for 100,000 finds.
+    const json = JSON.stringify(records);
+    await this.page.evaluate(
+      (text) => window.previewControls.insertRecords(JSON.parse(text)),
+      json,
+    );
+    await this.start();
+  }
+
+  readRecords(): Promise<Required<RecordSet>> {
+    return this.page.evaluate(() => window.previewControls.readRecords());
+  }
+
+  listFiles(): Promise<string[]> {
+    return this.page.evaluate(() => window.previewControls.listFiles());
+  }
+
+  /** A string `name` must match the whole label. */
+  getButton(name: string | RegExp): Locator {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  getTextbox(name: string): Locator {
+    const options = { name, exact: true };
+    return this.page.getByRole('textbox', options).or(this.page.getByRole('searchbox', options));
+  }
+
+  /** Ignores the screens that the current one covers. */
+  getText(text: string | RegExp): Locator {
+    return this.page.getByText(text).filter({ visible: true });
+  }
+
+  getByTestId(testId: string): Locator {
+    return this.page.getByTestId(testId).filter({ visible: true });
+  }
+
+  getDialog(): Locator {
+    return this.page.getByRole('dialog');
+  }
+
+  pressButton(name: string | RegExp): Promise<void> {
+    return this.getButton(name).click();
+  }
+
+  pressDialogButton(name: string | RegExp): Promise<void> {
+    return this.getDialog().getByRole('button', { name, exact: true }).click();
+  }
+
+  /** Picks an option in the open sheet. */
+  selectOption(name: string | RegExp): Promise<void> {
+    return this.getDialog().getByRole('radio', { name }).click();
+  }
+
+  openTab(name: string | RegExp): Promise<void> {
+    return this.page.getByRole('tab', { name, exact: true }).click();
+  }
+
+  async openMenuEntry(title: string): Promise<void> {
+    await this.openTab('Menu');
+    await this.pressButton(new RegExp(`^${title}`));
+  }
+
+  async openExcursion(name: string): Promise<void> {
+    await this.getByTestId('excursion').filter({ hasText: name }).first().click();
+    await this.getButton('Edit').waitFor();
+  }
+
+  /** Drags from the centre of `target` by `distance` pixels; a negative one drags left. */
+  async swipeHorizontally(target: Locator, distance: number): Promise<void> {
+    await target.hover();
+    const box = await target.boundingBox();
+    if (!box) throw new Error(`target ${String(target)} is not visible`);
+    await this.page.mouse.down();
+    await this.page.mouse.move(box.x + box.width / 2 + distance, box.y + box.height / 2, {
+      steps: 10,
+    });
+    await this.page.mouse.up();
+  }
+}
+
+/** Runs `task` on a started fresh install, and closes it afterwards. */
+export async function withPreviewApp<Result>(
+  task: (app: PreviewApp) => Promise<Result>,
+): Promise<Result> {
+  const app = await PreviewApp.launch();
+  try {
+    await app.start();
+    return await task(app);
+  } finally {
+    await app.close();
+  }
+}

@@ -1,0 +1,25 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import path from 'node:path';
+import sirv from 'sirv';
+
+const EXPORT_DIRECTORY = path.join(__dirname, '../../dev/dist');
+
+export interface PreviewServer {
+  url: string;
+  close(): void;
+}
+
+/** Serves the output of `npm run preview:build` on a free loopback port. */
+export async function startPreviewServer(): Promise<PreviewServer> {
+  const server = createServer(sirv(EXPORT_DIRECTORY, { dev: true })).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  return {
+    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    close() {
+      server.close();
+      server.closeAllConnections();
+    },
+  };
+}
