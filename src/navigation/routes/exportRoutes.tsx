@@ -1,6 +1,6 @@
 export type ExportRoutes = {
-  /** Without excursions, the screen asks for them. */
-  Export: { excursionIds: string[] };
+  /** `siteId` adds all visits of that site and its series. With neither, the user picks. */
+  Export: { excursionIds: string[]; siteId?: string };
 };
 
 // TODO: not implemented yet.
