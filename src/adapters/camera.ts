@@ -1,4 +1,0 @@
-import type { CameraService } from '~/services/camera';
-
-// TODO: not implemented yet.
-export const camera: CameraService = {};

@@ -1,0 +1,34 @@
+import type { Photo } from '../entities';
+import { createId } from '../ids';
+import { getFreshFix, type LocationFix } from '../position/location';
+import { getDeviceTime } from '../time/localTime';
+
+/** One saved or unsaved find, or the whole excursion if `findId` is null. */
+export interface PhotoScope {
+  excursionId: string;
+  findId: string | null;
+}
+
+/** A photo that is not resized yet. `fileUri` is the relative path of the full-size original. */
+export type PendingPhoto = PhotoScope &
+  Pick<Photo, 'id' | 'fileUri' | 'takenAt' | 'utcOffsetMinutes' | 'lat' | 'lon'>;
+
+/** Describes a photo taken at `nowMs`. It has a position only if `fix` is fresh. */
+export function createPendingPhoto(
+  { excursionId, findId }: PhotoScope,
+  fix: LocationFix | null,
+  nowMs: number,
+): PendingPhoto {
+  const id = createId();
+  const freshFix = getFreshFix(fix, nowMs);
+  return {
+    id,
+    excursionId,
+    findId,
+    fileUri: `photos/${id}.original.jpg`,
+    takenAt: nowMs,
+    utcOffsetMinutes: getDeviceTime(nowMs).utcOffsetMinutes,
+    lat: freshFix?.lat ?? null,
+    lon: freshFix?.lon ?? null,
+  };
+}
