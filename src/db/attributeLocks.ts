@@ -1,4 +1,4 @@
-import type { Attribute, AttributeValue } from '~/lib/entities';
+import type { Attribute, AttributeValue, AttributeValues } from '~/lib/entities';
 import type { SqlReader, Transaction } from './connection';
 import { selectEntities } from './table';
 import { ATTRIBUTES } from './tables';
@@ -25,6 +25,14 @@ export async function listAttributeLocks(
     [excursionId],
   );
   return rows.map(({ valueJson, ...attribute }) => ({ attribute, value: JSON.parse(valueJson) }));
+}
+
+export async function getLockedValues(
+  reader: SqlReader,
+  excursionId: string,
+): Promise<AttributeValues> {
+  const locks = await listAttributeLocks(reader, excursionId);
+  return Object.fromEntries(locks.map(({ attribute, value }) => [attribute.id, value]));
 }
 
 export async function upsertAttributeLock(

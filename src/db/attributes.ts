@@ -1,6 +1,11 @@
+import {
+  type AttributeDefinition,
+  isSameAttribute,
+  toAttributes,
+} from '~/lib/attributes/attributeDefinition';
 import type { Attribute } from '~/lib/entities';
-import type { SqlReader } from './connection';
-import { selectEntities } from './table';
+import type { SqlReader, Transaction } from './connection';
+import { selectEntities, upsertEntities } from './table';
 import { ATTRIBUTES } from './tables';
 
 /** Lists a template's attributes in form order, deleted ones included. */
@@ -30,4 +35,52 @@ export function listAttributesById(
      ORDER BY findId IS NOT NULL, "order"`,
     [JSON.stringify(ids)],
   );
+}
+
+/** Returns true if a lock, a draft or a find holds a value of a template's attribute. */
+export async function hasAttributeValues(reader: SqlReader, attributeId: string): Promise<boolean> {
+  // Searching for `"id":` spares parsing each find. Inside a text value the quotes are escaped.
+  const row = await reader.getFirstRow(
+    `SELECT 1 FROM attributeLocks WHERE attributeId = ?1
+     UNION ALL SELECT 1 FROM findDrafts WHERE instr(stateJson -> 'values', ?2)
+     UNION ALL SELECT 1 FROM finds
+       WHERE templateId = (SELECT templateId FROM attributes WHERE id = ?1) AND instr("values", ?2)
+     LIMIT 1`,
+    [attributeId, `${JSON.stringify(attributeId)}:`],
+  );
+  return row !== null;
+}
+
+/**
+ * Makes `definitions` the template's form, and marks its other attributes as deleted. An unchanged
+ * row keeps its `updatedAt`, by which backups are merged.
+ */
+export async function replaceTemplateAttributes(
+  transaction: Transaction,
+  templateId: string,
+  definitions: readonly AttributeDefinition[],
+  updatedAt: number,
+): Promise<void> {
+  const storedAttributes = await listTemplateAttributes(transaction, templateId);
+  const attributes = toAttributes(definitions, { templateId, findId: null }, updatedAt).map(
+    (attribute) =>
+      storedAttributes.find((stored) => isSameAttribute(stored, attribute)) ?? attribute,
+  );
+  // Marking all of them first lets two attributes swap keys despite the unique index.
+  await transaction.runStatement(
+    'UPDATE attributes SET deletedAt = ?, updatedAt = ? WHERE templateId = ? AND deletedAt IS NULL',
+    [Date.now(), updatedAt, templateId],
+  );
+  await upsertEntities(transaction, ATTRIBUTES, attributes);
+}
+
+export async function replaceFindAttributes(
+  transaction: Transaction,
+  findId: string,
+  definitions: readonly AttributeDefinition[],
+  nowMs: number,
+): Promise<void> {
+  await transaction.runStatement('DELETE FROM attributes WHERE findId = ?', [findId]);
+  const attributes = toAttributes(definitions, { templateId: null, findId }, nowMs);
+  await upsertEntities(transaction, ATTRIBUTES, attributes);
 }

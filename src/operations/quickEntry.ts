@@ -1,12 +1,15 @@
-import { listAttributeLocks } from '~/db/attributeLocks';
+import { getLockedValues } from '~/db/attributeLocks';
 import { listTemplateAttributes } from '~/db/attributes';
 import type { Database } from '~/db/connection';
 import { getFind, setFindCount, upsertFind } from '~/db/finds';
+import { isActiveAttribute } from '~/lib/attributes/attributeDefinition';
+import { findInvalidAttributeId, NEW_FIND_CONTEXT } from '~/lib/attributes/attributeValues';
 import type { Find } from '~/lib/entities';
 
 /**
  * Saves `find` with the excursion's locked values. Returns false, and saves nothing, if that
- * leaves a required attribute unfilled. An absence has nothing to describe, so it needs no values.
+ * leaves a required attribute unfilled or a locked value is no longer valid. An absence has
+ * nothing to describe, so it needs no values.
  */
 export function saveQuickFind(database: Database, find: Find): Promise<boolean> {
   return database.write(async (transaction) => {
@@ -14,14 +17,13 @@ export function saveQuickFind(database: Database, find: Find): Promise<boolean> 
       await upsertFind(transaction, find);
       return true;
     }
-    const locks = await listAttributeLocks(transaction, find.excursionId);
-    const values = Object.fromEntries(locks.map(({ attribute, value }) => [attribute.id, value]));
+    const values = await getLockedValues(transaction, find.excursionId);
     const attributes = await listTemplateAttributes(transaction, find.templateId);
-    const isComplete = attributes.every(
-      ({ id, required, deletedAt }) => !required || deletedAt !== null || id in values,
-    );
-    if (isComplete) await upsertFind(transaction, { ...find, values });
-    return isComplete;
+    if (findInvalidAttributeId(attributes.filter(isActiveAttribute), values, NEW_FIND_CONTEXT)) {
+      return false;
+    }
+    await upsertFind(transaction, { ...find, values });
+    return true;
   });
 }
 

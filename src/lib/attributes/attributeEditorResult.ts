@@ -1,2 +1,4 @@
-// TODO: not implemented yet.
-export type AttributeEditorResult = object;
+import type { AttributeDefinition } from './attributeDefinition';
+
+export type AttributeEditorResult =
+  { action: 'save'; attribute: AttributeDefinition } | { action: 'delete'; attributeId: string };

@@ -1,12 +1,13 @@
 import type { TFunction } from 'i18next';
 import type { Language } from '~/i18n/languages';
-import type { Attribute, AttributeValue } from '../entities';
+import type { AttributeValue } from '../entities';
 import { formatDecimal } from '../numbers';
 import { formatDate } from '../time/formatTime';
+import type { AttributeDefinition } from './attributeDefinition';
 
 /** Formats a value so that it can stand without its attribute's label, as in a list row. */
 export function formatAttributeValue(
-  attribute: Attribute,
+  attribute: AttributeDefinition,
   value: AttributeValue,
   language: Language,
   t: TFunction,

@@ -1,5 +1,6 @@
+import { findInvalidAttributeId, toAttributeValues } from '../attributes/attributeValues';
 import type {
-  AttributeValues,
+  Attribute,
   Coordinates,
   Excursion,
   Find,
@@ -15,11 +16,12 @@ import {
   toCalendarDate,
   toWallClock,
 } from '../time/localTime';
+import { type FindAttributeState, listFormAttributes } from './findAttributes';
 
 export const MAX_COUNT = 9_999_999;
 
 /** The state of the find form. It is stored as JSON, so that it survives a termination. */
-export interface FindDraft {
+export interface FindDraft extends FindAttributeState {
   findId: string;
   excursionId: string;
   templateId: string;
@@ -27,7 +29,6 @@ export interface FindDraft {
   position: Position;
   observedTime: LocalTime;
   countText: string;
-  values: AttributeValues;
   notes: string;
 }
 
@@ -42,6 +43,8 @@ export interface FindPrefill {
 export interface FindDraftErrors {
   identification?: 'required';
   count?: 'invalid';
+  /** The first invalid attribute. It is reported once species and count are valid. */
+  attributeId?: string;
 }
 
 export function getObservedTime(find: Pick<Find, 'observedAt' | 'utcOffsetMinutes'>): LocalTime {
@@ -75,6 +78,8 @@ export function createFindDraft(
       : now,
     countText: String(prefill.count ?? ''),
     values: {},
+    ownAttributes: [],
+    lockStates: {},
     notes: '',
   };
 }
@@ -90,6 +95,8 @@ export function toFindDraft(find: Find): FindDraft {
     observedTime: getObservedTime(find),
     countText: String(find.count ?? ''),
     values: find.values,
+    ownAttributes: [],
+    lockStates: {},
     notes: find.notes,
   };
 }
@@ -108,6 +115,7 @@ export function toFind(
   draft: FindDraft,
   savedFind: Find | null,
   nowMs: number,
+  templateAttributes: readonly Attribute[] = [],
 ): { find: Find } | { errors: FindDraftErrors } {
   const { identification } = draft;
   const count = parseCount(draft.countText);
@@ -119,6 +127,10 @@ export function toFind(
       },
     };
   }
+  const attributes = listFormAttributes(templateAttributes, draft.ownAttributes);
+  const context = { savedValues: savedFind?.values ?? null, isAbsence: count === 0 };
+  const attributeId = findInvalidAttributeId(attributes, draft.values, context);
+  if (attributeId) return { errors: { attributeId } };
   return {
     find: {
       id: draft.findId,
@@ -129,7 +141,7 @@ export function toFind(
       observedAt: draft.observedTime.timestampMs,
       utcOffsetMinutes: draft.observedTime.utcOffsetMinutes,
       count,
-      values: draft.values,
+      values: toAttributeValues(attributes, draft.values, context.savedValues),
       notes: draft.notes.trim(),
       createdAt: savedFind?.createdAt ?? nowMs,
       updatedAt: nowMs,

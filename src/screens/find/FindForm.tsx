@@ -1,19 +1,22 @@
-import { type ReactElement, useRef } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DateTimeField } from '~/components/DateFields';
 import { ErrorNotice } from '~/components/ErrorNotice';
 import { LowStorageNotice } from '~/components/LowStorageNotice';
+import { useFieldScroll } from '~/components/attributes/useFieldScroll';
 import { FindPhotoField } from '~/components/photos/FindPhotoField';
 import { PositionField } from '~/components/position/PositionField';
 import { Button } from '~/components/ui/Button';
-import { FormScreen, type FormScrollView } from '~/components/ui/FormScreen';
+import { FormScreen } from '~/components/ui/FormScreen';
 import { TextField } from '~/components/ui/TextField';
+import { parseCount } from '~/lib/finds/findDraft';
 import { getTemplateName } from '~/lib/templates/templateName';
 import { joinDetails } from '~/lib/text';
 import { formatTime } from '~/lib/time/formatTime';
 import type { FindFormData } from '~/operations/findForm';
 import { CountField } from './CountField';
+import { FindAttributes } from './FindAttributes';
 import { FindStepper } from './FindStepper';
 import { SpeciesField } from './SpeciesField';
 import { useFindForm } from './useFindForm';
@@ -25,12 +28,13 @@ interface FindFormProps {
 
 export function FindForm({ data, onOpenFind }: FindFormProps): ReactElement {
   const { t } = useTranslation();
-  const scrollRef = useRef<FormScrollView>(null);
+  const { scrollRef, contentRef, registerField, scrollToField } = useFieldScroll();
   const form = useFindForm(data, {
     onOpenFind,
-    onInvalid: () => scrollRef.current?.scrollTo({ y: 0 }),
+    onInvalid: ({ attributeId }) =>
+      attributeId ? scrollToField(attributeId) : scrollRef.current?.scrollTo({ y: 0 }),
   });
-  const { draft, errors, updateDraft } = form;
+  const { draft, isValidated, updateDraft } = form;
 
   const footer = (
     <View className="flex-row gap-2">
@@ -61,17 +65,27 @@ export function FindForm({ data, onOpenFind }: FindFormProps): ReactElement {
       footer={footer}
       scrollRef={scrollRef}
     >
-      <SpeciesField
-        identification={draft.identification}
-        isMissing={errors.identification !== undefined}
-        onChange={form.setIdentification}
-      />
-      <PositionField capture={form.capture} />
-      <CountField
-        text={draft.countText}
-        isInvalid={errors.count !== undefined}
-        onChange={(countText) => updateDraft({ countText })}
-      />
+      <View ref={contentRef} collapsable={false}>
+        <SpeciesField
+          identification={draft.identification}
+          isMissing={isValidated && !draft.identification}
+          onChange={form.setIdentification}
+        />
+        <PositionField capture={form.capture} />
+        <CountField
+          text={draft.countText}
+          isInvalid={isValidated && parseCount(draft.countText) === undefined}
+          onChange={(countText) => updateDraft({ countText })}
+        />
+        <FindAttributes
+          templateAttributes={data.templateAttributes}
+          draft={draft}
+          updateDraft={updateDraft}
+          context={form.valueContext}
+          isValidated={isValidated}
+          registerField={registerField}
+        />
+      </View>
       <FindPhotoField
         excursionId={draft.excursionId}
         findId={draft.findId}

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { deleteFindDraft, upsertFindDraft } from '~/db/findDrafts';
 import {
   type MissingPositionStatus,
@@ -6,15 +6,18 @@ import {
   usePositionCapture,
 } from '~/hooks/usePositionCapture';
 import { useDatabase } from '~/hooks/useRecordStorage';
-import { type FindDraft, toFindDraft } from '~/lib/finds/findDraft';
+import type { FindDraft } from '~/lib/finds/findDraft';
 import { NO_POSITION } from '~/lib/position/location';
 import type { FindFormData } from '~/operations/findForm';
+
+type DraftChanges = Partial<Omit<FindDraft, 'position'>>;
 
 export interface FindDraftState {
   draft: FindDraft;
   capture: PositionCapture;
   hasChanges: boolean;
-  updateDraft(changes: Partial<Omit<FindDraft, 'position'>>): void;
+  /** Keeps its identity between renders. */
+  updateDraft(changes: DraftChanges | ((current: FindDraft) => DraftChanges)): void;
   /** Stores even an empty new find, so that its photos have a form to return to. */
   prepareForCamera(): void;
   /** Runs `task`, which removes the stored draft. Unless it fails, nothing is stored again. */
@@ -34,9 +37,9 @@ function getMissingPositionStatus({
 /** An automatic position alone does not make a new find worth keeping. */
 function hasDraftChanges(
   draft: FindDraft,
-  { initialDraft, savedFind, isResumed }: FindFormData,
+  { initialDraft, savedDraft, isResumed }: FindFormData,
 ): boolean {
-  if (savedFind) return JSON.stringify(draft) !== JSON.stringify(toFindDraft(savedFind));
+  if (savedDraft) return JSON.stringify(draft) !== JSON.stringify(savedDraft);
   if (isResumed || draft.identification) return true;
   const position = draft.position.positionSource === 'gps' ? NO_POSITION : draft.position;
   return JSON.stringify({ ...draft, position }) !== JSON.stringify(initialDraft);
@@ -52,6 +55,12 @@ export function useFindDraft(initialData: FindFormData): FindDraftState {
   const { position } = capture;
   const draft = useMemo(() => ({ ...fields, position }), [fields, position]);
   const hasChanges = hasDraftPhotos || hasDraftChanges(draft, initialData);
+  const updateDraft = useCallback<FindDraftState['updateDraft']>((changes) => {
+    setFields((current) => ({
+      ...current,
+      ...(typeof changes === 'function' ? changes(current) : changes),
+    }));
+  }, []);
 
   useEffect(() => {
     if (isClosedRef.current) return;
@@ -71,7 +80,7 @@ export function useFindDraft(initialData: FindFormData): FindDraftState {
     draft,
     capture,
     hasChanges,
-    updateDraft: (changes) => setFields((current) => ({ ...current, ...changes })),
+    updateDraft,
     prepareForCamera: () => setHasDraftPhotos(initialData.savedFind === null),
     async closeDraft(task) {
       isClosedRef.current = true;

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { playSaveHaptic, useFeedback } from '~/hooks/useFeedback';
 import { useFindDeletion } from '~/hooks/useFindDeletion';
@@ -7,8 +7,9 @@ import { useLanguage } from '~/hooks/useLanguage';
 import { useLeaveGuard } from '~/hooks/useLeaveGuard';
 import { useRecordStorage } from '~/hooks/useRecordStorage';
 import { useSubmit } from '~/hooks/useSubmit';
+import type { ValueContext } from '~/lib/attributes/attributeValues';
 import type { Find, Identification } from '~/lib/entities';
-import { type FindDraftErrors, toFind } from '~/lib/finds/findDraft';
+import { type FindDraftErrors, parseCount, toFind } from '~/lib/finds/findDraft';
 import { getDefaultCount } from '~/lib/finds/quickFind';
 import { createId } from '~/lib/ids';
 import { getDisplayName } from '~/lib/taxa/identification';
@@ -24,7 +25,9 @@ interface FindFormCallbacks {
 
 interface FindFormState extends FindDraftState {
   isNew: boolean;
-  errors: FindDraftErrors;
+  /** Errors are shown only after the first attempt to save. */
+  isValidated: boolean;
+  valueContext: ValueContext;
   saveError: unknown;
   setIdentification(identification: Identification): void;
   saveAndClose(): void;
@@ -57,6 +60,11 @@ export function useFindForm(
   const [isValidated, setIsValidated] = useState(false);
   const isSavedRef = useRef(false);
   const allowLeave = useLeaveGuard(hasChanges, discardChanges);
+  const isAbsence = parseCount(draft.countText) === 0;
+  const valueContext = useMemo(
+    () => ({ savedValues: savedFind?.values ?? null, isAbsence }),
+    [savedFind, isAbsence],
+  );
 
   async function discardChanges(): Promise<boolean> {
     const photoDisposal = await confirmDiscard();
@@ -77,10 +85,10 @@ export function useFindForm(
     if (isSavedRef.current) return;
     void submitTask(async () => {
       setIsValidated(true);
-      const result = toFind(draft, savedFind, Date.now());
+      const result = toFind(draft, savedFind, Date.now(), data.templateAttributes);
       if ('errors' in result) return onInvalid(result.errors);
       if (!(await confirmPosition())) return;
-      await closeDraft(() => saveFind(storage.database, result.find));
+      await closeDraft(() => saveFind(storage.database, result.find, draft));
       isSavedRef.current = true;
       playSaveHaptic();
       onSaved(result.find);
@@ -92,11 +100,11 @@ export function useFindForm(
     onOpenFind(createId());
   }
 
-  const validation = isValidated ? toFind(draft, savedFind, 0) : null;
   return {
     ...draftState,
     isNew: savedFind === null,
-    errors: validation && 'errors' in validation ? validation.errors : {},
+    isValidated,
+    valueContext,
     saveError,
     saveAndClose: () => submitFind(closeForm),
     saveAndOpenNext: () => submitFind(openNextFind),

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Chip } from '../ui/Chip';
+import { type FieldProps, FormField } from '../ui/FormField';
+import type { Option } from '../ui/OptionSheet';
+
+interface ChipFieldProps<Value> extends FieldProps {
+  options: readonly Option<Value>[];
+  value: Value | undefined;
+  onSelect: (value: Value) => void;
+}
+
+/** A single choice with every option in view. */
+export function ChipField<Value>({
+  options,
+  value,
+  onSelect,
+  ...fieldProps
+}: ChipFieldProps<Value>): ReactElement {
+  return (
+    <FormField {...fieldProps}>
+      <View
+        role="radiogroup"
+        aria-label={fieldProps.label}
+        className="-my-1 flex-row flex-wrap gap-x-2"
+      >
+        {options.map((option) => (
+          <Chip
+            key={String(option.value)}
+            role="radio"
+            label={option.label}
+            numberOfLines={4}
+            isSelected={option.value === value}
+            icon={option.value === value ? 'checkmark' : undefined}
+            onPress={() => onSelect(option.value)}
+          />
+        ))}
+      </View>
+    </FormField>
+  );
+}

@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFieldScroll } from '~/components/attributes/useFieldScroll';
+import { Button } from '~/components/ui/Button';
+import { Chip } from '~/components/ui/Chip';
+import { FormField } from '~/components/ui/FormField';
+import { FormScreen } from '~/components/ui/FormScreen';
+import { Notice } from '~/components/ui/Notice';
+import type { AttributeDraft } from '~/lib/attributes/attributeDraft';
+import { listAttributePresets } from '~/lib/attributes/attributePresets';
+import type { RootScreenProps } from '~/navigation/types';
+import { AttributeEditorFields, TEXT_FIELD_NAMES } from './AttributeEditorFields';
+import { ButtonPair } from './ButtonPair';
+import { TemplateErrorNotice } from './TemplateErrorNotice';
+import { useAttributeEditor } from './useAttributeEditor';
+
+function PresetChips({ onSelect }: { onSelect: (preset: AttributeDraft) => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <FormField label={t('attributePresets.title')}>
+      <View className="-my-1 flex-row flex-wrap gap-x-2">
+        {listAttributePresets(t).map((preset) => (
+          <Chip key={preset.key} label={preset.label} onPress={() => onSelect(preset)} />
+        ))}
+      </View>
+    </FormField>
+  );
+}
+
+export function AttributeEditorScreen({ route }: RootScreenProps<'AttributeEditor'>): ReactElement {
+  const { t } = useTranslation();
+  const { attribute, hasValues, findTemplateId } = route.params;
+  const { scrollRef, contentRef, registerField, scrollToField } = useFieldScroll();
+  const editor = useAttributeEditor(route.params, (violations) => {
+    const fieldName = TEXT_FIELD_NAMES.find((name) => violations.some(({ path }) => path === name));
+    if (fieldName) scrollToField(fieldName);
+  });
+
+  const footer =
+    findTemplateId && !attribute ? (
+      <ButtonPair
+        secondary={{ label: t('attributes.findOnly'), onPress: editor.saveAttribute }}
+        primary={{
+          label: t('attributes.saveToTemplate'),
+          onPress: () => editor.saveAttribute(findTemplateId),
+        }}
+      />
+    ) : (
+      <Button label={t('common.done')} onPress={editor.saveAttribute} />
+    );
+  return (
+    <FormScreen
+      title={t(attribute ? 'attributes.title' : 'attributes.new')}
+      notices={<TemplateErrorNotice error={editor.saveError} />}
+      footer={footer}
+      scrollRef={scrollRef}
+    >
+      <View ref={contentRef} collapsable={false}>
+        {hasValues && <Notice icon="lock-closed-outline" message={t('attributes.hasValues')} />}
+        {!attribute && <PresetChips onSelect={editor.updateDraft} />}
+        <AttributeEditorFields
+          editor={editor}
+          hasValues={hasValues}
+          registerField={registerField}
+        />
+      </View>
+      {attribute && (
+        <Button
+          variant="destructive"
+          icon="trash-outline"
+          label={t(findTemplateId ? 'attributes.deleteWithValue' : 'attributes.delete')}
+          onPress={editor.deleteAttribute}
+          className="m-4"
+        />
+      )}
+    </FormScreen>
+  );
+}
