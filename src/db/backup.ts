@@ -5,7 +5,7 @@ import {
   type RecordCounts,
   type RecordType,
 } from '~/lib/backup/backupRecords';
-import type { Excursion, Photo } from '~/lib/entities';
+import type { Attribute, Excursion, Photo } from '~/lib/entities';
 import type { SqlReader, Transaction } from './connection';
 import { selectEntities, type Table, upsertEntities } from './table';
 import * as tables from './tables';
@@ -27,6 +27,10 @@ const TABLES: { [Type in RecordType]: Table<StoredRecords[Type]> } = {
 
 const PAGE_SIZE = 200;
 const IS_LISTED_ID = 'id IN (SELECT value FROM json_each(?))';
+
+interface PageKey {
+  rowId: number;
+}
 
 export interface BackupContents {
   recordCounts: RecordCounts;
@@ -53,16 +57,13 @@ export async function readStoredRecords<Type extends RecordType>(
   onRecords: (records: StoredRecords[Type][]) => Promise<void>,
 ): Promise<void> {
   const table = TABLES[type];
-  let lastRowId: number | undefined = 0;
-  while (lastRowId !== undefined) {
-    const records: (StoredRecords[Type] & { rowId: number })[] = await selectEntities(
-      reader,
-      table,
-      `SELECT rowid AS rowId, * FROM ${table.name} WHERE rowid > ? ORDER BY rowid LIMIT ?`,
-      [lastRowId, PAGE_SIZE],
-    );
-    if (records.length > 0) await onRecords(records);
-    lastRowId = records.at(-1)?.rowId;
+  const sql = `SELECT rowid AS rowId, * FROM ${table.name} WHERE rowid > ? ORDER BY rowid LIMIT ?`;
+  const readPage = (lastRowId: number): Promise<(StoredRecords[Type] & PageKey)[]> =>
+    selectEntities<StoredRecords[Type], PageKey>(reader, table, sql, [lastRowId, PAGE_SIZE]);
+  let records = await readPage(0);
+  while (records.length > 0) {
+    await onRecords(records);
+    records = await readPage(Math.max(...records.map((record) => record.rowId)));
   }
 }
 
@@ -101,6 +102,14 @@ export type RecordMerger<Type extends RecordType> = (
   local: StoredRecords[Type] | undefined,
   restored: BackupRecords[Type],
 ) => StoredRecords[Type];
+
+export async function hasAttributeValues(
+  reader: SqlReader,
+  attribute: Attribute,
+): Promise<boolean> {
+  const sql = 'SELECT 1 FROM finds WHERE templateId = ? AND instr("values", ?) LIMIT 1';
+  return (await reader.getFirstRow(sql, [attribute.templateId, `"${attribute.id}":`])) !== null;
+}
 
 /** Clears `deletedAt` of the attributes `ids`, except where their template shows that key already. */
 export async function undeleteAttributes(

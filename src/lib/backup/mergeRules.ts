@@ -10,6 +10,7 @@ import {
   type Series,
   type Template,
 } from '../entities';
+import { isActiveExcursion } from '../finds/findDraft';
 import type { PhotoRecord } from './backupRecords';
 
 export function selectNewer<Entity extends { updatedAt: number }>(
@@ -33,10 +34,6 @@ function selectNewerOrLinked<Entity extends { updatedAt: number }>(
     local[linkField] === null &&
     restored[linkField] !== null;
   return hasLostLink ? restored : selectNewer(local, restored);
-}
-
-export function isActiveExcursion({ startedAt, endedAt }: Excursion): boolean {
-  return startedAt !== null && endedAt === null;
 }
 
 /** A deletion on another phone deletes nothing here, and the version never decreases. */

@@ -8,7 +8,6 @@ import type { Transaction } from '~/db/connection';
 import { type BackupOptions, startStage } from '~/lib/backup/backupProgress';
 import { type BackupRecords, type RecordType, sumRecordCounts } from '~/lib/backup/backupRecords';
 import {
-  isActiveExcursion,
   mergeExcursion,
   mergePhoto,
   mergeSeries,
@@ -16,6 +15,7 @@ import {
   selectNewer,
 } from '~/lib/backup/mergeRules';
 import type { Excursion } from '~/lib/entities';
+import { isActiveExcursion } from '~/lib/finds/findDraft';
 import {
   type AttributeCopyIds,
   findAttributeConflicts,

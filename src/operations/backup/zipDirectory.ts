@@ -97,7 +97,10 @@ function listZip64Values(view: DataView, startOffset: number, endOffset: number)
   return [];
 }
 
-function parseCentralHeader(view: DataView, offset: number): { entry: ZipEntry; endOffset: number } {
+function parseCentralHeader(
+  view: DataView,
+  offset: number,
+): { entry: ZipEntry; endOffset: number } {
   assertIntact(hasStructure(view, offset, CENTRAL_HEADER), `no header at offset ${offset}`);
   const nameOffset = offset + CENTRAL_HEADER.byteCount;
   const nameByteCount = view.getUint16(offset + 28, true);
@@ -135,7 +138,9 @@ export async function listZipEntries(
   const entries: ZipEntry[] = [];
   let headerOffset = 0;
   while (headerOffset < byteCount) {
-    const header = decodeOrRefuse('central directory', () => parseCentralHeader(view, headerOffset));
+    const header = decodeOrRefuse('central directory', () =>
+      parseCentralHeader(view, headerOffset),
+    );
     entries.push(header.entry);
     headerOffset = header.endOffset;
     await passCheckpoint();

@@ -57,7 +57,10 @@ export async function openZipReader(
       const length = Math.min(COMPRESSED_CHUNK_BYTE_COUNT, endOffset - offset);
       const compressedChunk = await reader.readBytes(offset, length);
       for (const chunk of decompressChunk(compressedChunk, offset + length === endOffset)) {
-        assertIntact(checksum.size + chunk.length <= byteCount, `${name} exceeds ${byteCount} bytes`);
+        assertIntact(
+          checksum.size + chunk.length <= byteCount,
+          `${name} exceeds ${byteCount} bytes`,
+        );
         checksum.push(chunk);
         await onChunk(chunk);
       }
