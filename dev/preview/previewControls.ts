@@ -2,7 +2,7 @@ import { createDatabase, type Database } from '~/db/connection';
 import type { Simulation } from '../fakes/simulation';
 import { insertRecords, readRecords, type RecordSet } from '../records/recordSet';
 import { browserFiles, listFileUris } from './browserFiles';
-import { getOpenConnection } from './browserSqlite';
+import { getOpenConnection, waitForWrites } from './browserSqlite';
 import { writeSamplePhotoFiles } from './samplePhotoFiles';
 import { simulationStore } from './simulationStore';
 
@@ -15,6 +15,7 @@ export interface PreviewControls {
   /** Lists the URIs of all files in the storage and cache directories. */
   listFiles(): Promise<string[]>;
   executeScript(sql: string): Promise<void>;
+  waitForWrites(): Promise<void>;
 }
 
 declare global {
@@ -31,9 +32,11 @@ export const previewControls: PreviewControls = {
   setSimulation: (changes) => simulationStore.setState(changes),
   async insertRecords(records) {
     const photos = await writeSamplePhotoFiles(records.photos ?? []);
+    await waitForWrites();
     await insertRecords(getRecordsDatabase(), { ...records, photos });
   },
-  readRecords: () => readRecords(getRecordsDatabase()),
+  waitForWrites,
+  readRecords: () => waitForWrites().then(() => readRecords(getRecordsDatabase())),
   listFiles: async () => [
     ...(await listFileUris(browserFiles.getStorageUri(''))),
     ...(await listFileUris(browserFiles.getCacheUri(''))),

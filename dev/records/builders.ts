@@ -16,6 +16,7 @@ import {
 } from '~/lib/entities';
 import { createId } from '~/lib/ids';
 import type { LocationFix } from '~/lib/position/location';
+import { getToday } from '~/lib/time/localTime';
 
 export const EXCURSION_ID = '00000000-0000-4000-8000-0000000000e1';
 export const TEMPLATE_ID = '00000000-0000-4000-8000-0000000000a1';
@@ -41,6 +42,11 @@ export function buildExcursion(overrides: Partial<Excursion> = {}): Excursion {
     ...TIMESTAMPS,
     ...overrides,
   };
+}
+
+export function buildActiveExcursion(overrides: Partial<Excursion> = {}): Excursion {
+  const nowMs = Date.now();
+  return buildExcursion({ date: getToday(), startedAt: nowMs, updatedAt: nowMs, ...overrides });
 }
 
 export function buildIdentification(overrides: Partial<Identification> = {}): Identification {

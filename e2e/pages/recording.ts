@@ -1,3 +1,5 @@
+import { buildActiveExcursion } from '../../dev/records/builders';
+import type { RecordSet } from '../../dev/records/recordSet';
 import type { PreviewApp } from '../../scripts/preview/PreviewApp';
 
 /** Creates an excursion for today, which becomes the active one, and ends on its Finds tab. */
@@ -30,4 +32,11 @@ export async function enterUnverifiedName(app: PreviewApp, name: string) {
 export async function saveFindForm(app: PreviewApp) {
   await app.pressButton('Save');
   await app.getByTestId('species').waitFor({ state: 'hidden' });
+}
+
+/** Stores an active excursion together with `records`, and ends on its Finds tab with a fix. */
+export async function openActiveExcursion(app: PreviewApp, records: RecordSet = {}) {
+  await app.insertRecords({ excursions: [buildActiveExcursion()], ...records });
+  await app.getByTestId('recordingBar').filter({ hasText: '±' }).click();
+  await app.getTextbox('Add a species').waitFor();
 }

@@ -3,9 +3,8 @@ import { PreviewApp } from '../../scripts/preview/PreviewApp';
 
 /** `app` is a started fresh install. A test fails if the page throws or leaves the machine. */
 export const test = base.extend<{ app: PreviewApp }>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern
-  app: async ({}, runTest, testInfo) => {
-    const app = await PreviewApp.launch();
+  app: async ({ timezoneId }, runTest, testInfo) => {
+    const app = await PreviewApp.launch(timezoneId);
     const problems: string[] = [];
     app.page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
     app.page.on('request', (request) => {

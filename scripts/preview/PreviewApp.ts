@@ -18,7 +18,7 @@ export class PreviewApp {
     private readonly profileDirectory: string,
   ) {}
 
-  static async launch(): Promise<PreviewApp> {
+  static async launch(timezoneId = 'Europe/Berlin'): Promise<PreviewApp> {
     const server = await startPreviewServer();
     const profileDirectory = createTemporaryDirectory();
     // An incognito context keeps files in memory, and installs reference.db ten times slower.
@@ -26,7 +26,7 @@ export class PreviewApp {
       executablePath: process.env.CHROMIUM_PATH ?? (await which('chromium')),
       viewport: PHONE_VIEWPORT,
       locale: 'en-GB',
-      timezoneId: 'Europe/Berlin',
+      timezoneId,
     });
     context.setDefaultTimeout(ACTION_TIMEOUT_MS);
     const page = context.pages()[0] ?? (await context.newPage());
@@ -62,6 +62,11 @@ export class PreviewApp {
 
   readRecords(): Promise<Required<RecordSet>> {
     return this.page.evaluate(() => window.previewControls.readRecords());
+  }
+
+  /** Resolves once the writes that the current frame started are committed. */
+  waitForWrites(): Promise<void> {
+    return this.page.evaluate(() => window.previewControls.waitForWrites());
   }
 
   listFiles(): Promise<string[]> {
