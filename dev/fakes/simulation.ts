@@ -12,6 +12,8 @@ export interface Simulation {
   isCameraAllowed: boolean;
   isWifiConnected: boolean;
   hasMailAccount: boolean;
+  /** The Computer channel has iOS's fixed directory, or Android's picker with this result. */
+  exportDirectory: 'fixed' | 'picked' | 'cancelled';
   isDiskFull: boolean;
   /** Makes every read of `records.db` hang or fail, to show loading and error states. */
   databaseReads: 'working' | 'pending' | 'failing';
@@ -26,6 +28,7 @@ export const DEFAULT_SIMULATION: Simulation = {
   isCameraAllowed: true,
   isWifiConnected: true,
   hasMailAccount: true,
+  exportDirectory: 'fixed',
   isDiskFull: false,
   databaseReads: 'working',
 };

@@ -100,6 +100,11 @@ export function ControlPanel({ services }: { services: Services }): ReactElement
       <Checkbox label="Camera permission" name="isCameraAllowed" />
       <Checkbox label="Wi-Fi" name="isWifiConnected" />
       <Checkbox label="Mail account" name="hasMailAccount" />
+      <Select
+        label="Export directory"
+        name="exportDirectory"
+        options={['fixed', 'picked', 'cancelled']}
+      />
       <Checkbox label="Disk full" name="isDiskFull" />
       <Select
         label="Database reads"

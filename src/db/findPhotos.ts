@@ -4,7 +4,8 @@ import type { SqlReader, Transaction } from './connection';
 export const IS_FIND_PHOTO = '(findId = ?1 OR draftFindId = ?1)';
 
 export async function countFindPhotos(reader: SqlReader, findId: string): Promise<number> {
-  const sql = `SELECT count(*) AS photoCount FROM photos WHERE ${IS_FIND_PHOTO}`;
+  const sql = `SELECT (SELECT count(*) FROM photos WHERE ${IS_FIND_PHOTO})
+    + (SELECT count(*) FROM pendingPhotos WHERE findId = ?1) AS photoCount`;
   const row = await reader.getFirstRow<{ photoCount: number }>(sql, [findId]);
   return row?.photoCount ?? 0;
 }
@@ -23,4 +24,5 @@ export async function attachDraftPhotos(
 
 export async function deleteFindPhotos(transaction: Transaction, findId: string): Promise<void> {
   await transaction.runStatement(`DELETE FROM photos WHERE ${IS_FIND_PHOTO}`, [findId]);
+  await transaction.runStatement('DELETE FROM pendingPhotos WHERE findId = ?', [findId]);
 }

@@ -16,14 +16,15 @@ export interface RecordedSpecies extends Identification {
   lastRecordedAt: number;
 }
 
-const IDENTIFICATION_COLUMNS = `
+export const IDENTIFICATION_COLUMNS = `
   finds.taxonId, finds.taxonDatabaseId, finds.scientificName, finds.enteredName, finds.nameStatus,
   finds.author, finds.rank, finds.family, finds.kingdom, finds.organismGroup, finds.vernacularDe,
   finds.vernacularEn`;
 
-const IS_SAME_SPECIES = 'scientificName = species.scientificName AND kingdom = species.kingdom';
+export const IS_SAME_SPECIES =
+  'scientificName = species.scientificName AND kingdom = species.kingdom';
 
-function joinLatestFind(excursionIdSql: string): string {
+export function joinLatestFind(excursionIdSql: string): string {
   return `CROSS JOIN finds ON finds.rowid = (
     SELECT rowid FROM finds WHERE ${IS_SAME_SPECIES} AND excursionId = ${excursionIdSql}
     ORDER BY createdAt DESC)`;

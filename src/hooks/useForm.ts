@@ -23,14 +23,22 @@ export interface Form<Fields> {
   allowLeave(): void;
 }
 
-/** The state of a full-screen form, which asks before it closes with unsaved changes. */
-export function useForm<Fields extends object>(initialFields: Fields): Form<Fields> {
+/**
+ * The state of a full-screen form, which asks before it closes with unsaved changes.
+ * `hasExternalChanges` covers state that is kept outside `fields`.
+ */
+export function useForm<Fields extends object>(
+  initialFields: Fields,
+  hasExternalChanges = false,
+): Form<Fields> {
   const [originalFields] = useState(initialFields);
   const [fields, setFields] = useState(initialFields);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const isSavedRef = useRef(false);
   const { submitTask, error: saveError } = useSubmit();
-  const allowLeave = useLeaveGuard(JSON.stringify(fields) !== JSON.stringify(originalFields));
+  const allowLeave = useLeaveGuard(
+    hasExternalChanges || JSON.stringify(fields) !== JSON.stringify(originalFields),
+  );
 
   return {
     fields,

@@ -6,6 +6,8 @@ interface ResultByScreen {
   SpeciesSearch: Identification;
   PositionPicker: Coordinates;
   AttributeEditor: AttributeEditorResult;
+  /** The ID of the created site. */
+  SiteForm: string;
 }
 
 type PickerScreen = keyof ResultByScreen;

@@ -1,4 +1,5 @@
 import { BASIC_TEMPLATE_ID, BASIC_TEMPLATE_NAME } from '~/lib/entities';
+import { PENDING_PHOTOS_SCHEMA } from './001PendingPhotos';
 import { SPECIES_TOTALS_SCHEMA } from './001SpeciesTotals';
 
 const COORDINATE_COLUMNS = `
@@ -81,6 +82,7 @@ CREATE TABLE finds (
 CREATE INDEX findsByTime ON finds (excursionId, observedAt, id);
 CREATE INDEX findsBySpecies ON finds (scientificName, kingdom, excursionId, createdAt);
 CREATE INDEX findsByTemplate ON finds (templateId);
+CREATE INDEX findsWithoutPosition ON finds (excursionId) WHERE lat IS NULL;
 
 CREATE TABLE attributes (
   id TEXT PRIMARY KEY,
@@ -186,4 +188,5 @@ CREATE TABLE exportJobs (
 ) STRICT;
 
 ${SPECIES_TOTALS_SCHEMA}
+${PENDING_PHOTOS_SCHEMA}
 `;

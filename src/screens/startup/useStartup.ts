@@ -37,6 +37,7 @@ export function useStartup(): boolean {
   useEffect(() => {
     if (!storage) return;
     void stores.taxa.getState().openTaxa();
+    void stores.photoJobs.getState().resumeJobs(storage);
     void storage.deleteOrphanedFiles();
     void deleteExpiredExports(storage);
   }, [stores, storage]);
