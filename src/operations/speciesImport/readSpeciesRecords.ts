@@ -1,4 +1,4 @@
-import { throwIfAborted } from '~/lib/async/cancellation';
+import { type OperationOptions, throwIfAborted } from '~/lib/async/cancellation';
 import { yieldToEventLoop } from '~/lib/async/yieldToEventLoop';
 import { createRowParser, type Row } from '~/lib/speciesList/rowParser';
 import { MAX_ROW_COUNT, SpeciesListError } from '~/lib/speciesList/speciesListError';
@@ -8,27 +8,31 @@ import type { FileService } from '~/services/files';
 import { readFileChunks } from '../fileStreams';
 import type { SpeciesList } from './openSpeciesList';
 
-export interface RowCounts {
+/** The rows between two turns of the event loop; few enough for the user to keep recording. */
+const BATCH_ROW_COUNT = 500;
+
+export interface ReadCounts {
+  byteCount: number;
   recordCount: number;
   /** The rows below the header that are empty or have no scientific name. */
   skippedCount: number;
 }
 
-type RecordHandler = (records: SpeciesRecord[], readByteCount: number) => Promise<void> | void;
+interface ReadOptions extends OperationOptions<ReadCounts> {
+  onRecords?: (records: SpeciesRecord[]) => Promise<void>;
+}
 
-/** Streams the records of `list` to `onRecords`. Throws `SpeciesListError` at an invalid row. */
+/** Streams the records of a list to `onRecords`. Throws `SpeciesListError` at an invalid row. */
 export async function readSpeciesRecords(
   files: FileService,
   { uri, format }: SpeciesList,
-  onRecords: RecordHandler,
-  signal: AbortSignal | undefined,
-): Promise<RowCounts> {
+  { onRecords, onProgress, signal }: ReadOptions,
+): Promise<ReadCounts> {
   const decoder = createDecoder(format.encoding);
   const parser = createRowParser(format.delimiter);
-  const counts: RowCounts = { recordCount: 0, skippedCount: 0 };
-  let readByteCount = 0;
+  const counts: ReadCounts = { byteCount: 0, recordCount: 0, skippedCount: 0 };
 
-  async function handleRows(rows: readonly Row[]): Promise<void> {
+  function parseRecords(rows: readonly Row[]): SpeciesRecord[] {
     const records: SpeciesRecord[] = [];
     for (const { rowNumber, cells, errorCode } of rows) {
       if (errorCode) throw new SpeciesListError(errorCode, rowNumber);
@@ -39,15 +43,24 @@ export async function readSpeciesRecords(
     }
     counts.recordCount += records.length;
     if (counts.recordCount > MAX_ROW_COUNT) throw new SpeciesListError('tooManyRows');
-    await onRecords(records, readByteCount);
-    await yieldToEventLoop();
-    throwIfAborted(signal);
+    return records;
+  }
+
+  async function handleRows(rows: readonly Row[]): Promise<void> {
+    for (let start = 0; start < rows.length; start += BATCH_ROW_COUNT) {
+      const records = parseRecords(rows.slice(start, start + BATCH_ROW_COUNT));
+      await onRecords?.(records);
+      await yieldToEventLoop();
+      throwIfAborted(signal);
+    }
+    onProgress?.({ ...counts });
   }
 
   await readFileChunks(files, uri, (chunk) => {
-    readByteCount += chunk.length;
+    counts.byteCount += chunk.length;
     return handleRows(parser.parseChunk(decoder.write(chunk)));
   });
   await handleRows([...parser.parseChunk(decoder.end() ?? ''), ...parser.parseRemainder()]);
+  throwIfAborted(signal);
   return counts;
 }
