@@ -22,7 +22,7 @@ function RecordRow({ record }: { record: SpeciesRecord }): ReactElement {
         author={author}
       />
       {acceptedName !== null && (
-        <SynonymLine label={t('search.synonymOf')} name={acceptedName} rank={rank} />
+        <SynonymLine label={t('speciesImport.synonymOf')} name={acceptedName} rank={rank} />
       )}
       {vernacular !== '' && (
         <Text variant="label" numberOfLines={2}>
