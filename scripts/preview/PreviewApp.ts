@@ -1,4 +1,10 @@
-import { type BrowserContext, chromium, type Locator, type Page } from '@playwright/test';
+import {
+  type BrowserContext,
+  chromium,
+  type FileChooser,
+  type Locator,
+  type Page,
+} from '@playwright/test';
 import which from 'which';
 import type { Simulation } from '../../dev/fakes/simulation';
 import { createTemporaryDirectory, removeDirectory } from '../../dev/node/temporaryDirectory';
@@ -102,6 +108,13 @@ export class PreviewApp {
 
   pressDialogButton(name: string | RegExp): Promise<void> {
     return this.getDialog().getByRole('button', { name, exact: true }).click();
+  }
+
+  /** Presses a button that opens the document picker, and picks a path or an in-memory file. */
+  async pickFile(buttonName: string, file: Parameters<FileChooser['setFiles']>[0]): Promise<void> {
+    const fileChooser = this.page.waitForEvent('filechooser');
+    await this.pressButton(buttonName);
+    await (await fileChooser).setFiles(file);
   }
 
   /** Picks an option in the open sheet. */

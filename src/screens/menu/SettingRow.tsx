@@ -1,8 +1,7 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '~/components/ui/ListRow';
-import { type Option, OptionSheet } from '~/components/ui/OptionSheet';
-import { Text } from '~/components/ui/Text';
+import { OptionRow } from '~/components/ui/OptionRow';
+import type { Option } from '~/components/ui/OptionSheet';
 import { useSetting, useUpdateSettings } from '~/hooks/useSettings';
 import type { Settings } from '~/lib/settings';
 
@@ -22,32 +21,14 @@ export function SettingRow<Key extends ChoiceSetting>({
   const { t } = useTranslation();
   const value = useSetting(settingKey);
   const updateSettings = useUpdateSettings();
-  const [isOpen, setIsOpen] = useState(false);
   const titleKey: ChoiceSetting = settingKey;
-  const title = t(`settings.${titleKey}`);
-  const valueText = (
-    <Text variant="label" color="secondary" numberOfLines={2} className="max-w-[45%] text-right">
-      {options.find((option) => option.value === value)?.label}
-    </Text>
-  );
   return (
-    <>
-      <ListRow
-        title={title}
-        description={description}
-        trailing={valueText}
-        hasChevron
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <OptionSheet
-          title={title}
-          options={options}
-          selectedValue={value}
-          onSelect={(selectedValue) => updateSettings({ [settingKey]: selectedValue })}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
+    <OptionRow
+      title={t(`settings.${titleKey}`)}
+      description={description}
+      options={options}
+      value={value}
+      onChange={(selectedValue) => updateSettings({ [settingKey]: selectedValue })}
+    />
   );
 }
