@@ -88,3 +88,8 @@
     display: block;
   }
 }
+
+/* With emulated touch, the browser would scroll the list instead of dragging the row. */
+[data-testid='dragHandle'] {
+  touch-action: none;
+}
