@@ -1,11 +1,9 @@
 import { strToU8, Zip, ZipDeflate } from 'fflate';
-import { throwIfAborted } from '~/lib/async/cancellation';
-import { yieldToEventLoop } from '~/lib/async/yieldToEventLoop';
+import { createCheckpoint } from '~/lib/async/checkpoint';
 import type { FileService } from '~/services/files';
 import { type ChunkHandler, readFileChunks, writeFileChunks } from './fileStreams';
 
 const MAX_SLICE_BYTE_COUNT = 64 * 1024;
-const YIELD_INTERVAL_MS = 12;
 const TEXT_COMPRESSION_LEVEL = 1;
 // Java's ZipInputStream rejects stored entries with a data descriptor, but accepts level 0.
 const FILE_COMPRESSION_LEVEL = 0;
@@ -33,15 +31,11 @@ function createZipWriter(
     if (error) throw error;
     pendingChunks.push(chunk);
   });
-  let lastYieldMs = performance.now();
+  const passCheckpoint = createCheckpoint(signal);
 
   async function flushChunks(): Promise<void> {
     for (const chunk of pendingChunks.splice(0)) await writeChunk(chunk);
-    if (performance.now() - lastYieldMs >= YIELD_INTERVAL_MS) {
-      await yieldToEventLoop();
-      lastYieldMs = performance.now();
-    }
-    throwIfAborted(signal);
+    await passCheckpoint();
   }
 
   async function addEntry(
