@@ -77,14 +77,16 @@ export function useTransfer(): Transfer {
       const destination = await chooseDestination(channel, request.estimatedByteCount);
       if (destination) await runJob(request, destination, controller.signal);
     } catch (error) {
+      if (controller.signal.aborted) return;
       const isCancelled = error instanceof CancelledError;
       setState(isCancelled ? { phase: 'idle' } : { phase: 'failed', error, request });
     }
-    controllerRef.current = null;
+    if (controllerRef.current === controller) controllerRef.current = null;
   }
 
   function closeTransfer(): void {
     controllerRef.current?.abort();
+    controllerRef.current = null;
     setState({ phase: 'idle' });
   }
 

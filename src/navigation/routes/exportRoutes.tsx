@@ -1,7 +1,12 @@
+import type { ExportScope } from '~/db/exportScope';
+import { ExportScreen } from '~/screens/export/ExportScreen';
+import { FORM_OPTIONS, Stack } from '../stack';
+
 export type ExportRoutes = {
-  /** `siteId` adds all visits of that site and its series. With neither, the user picks. */
-  Export: { excursionIds: string[]; siteId?: string };
+  /** With no excursion and no site, the screen asks for excursions. */
+  Export: ExportScope;
 };
 
-// TODO: not implemented yet.
-export const exportRoutes = <></>;
+export const exportRoutes = (
+  <Stack.Screen name="Export" component={ExportScreen} options={FORM_OPTIONS} />
+);
