@@ -18,7 +18,7 @@ function Preview(): ReactElement {
       <PhoneFrame>
         <App services={services} />
       </PhoneFrame>
-      <ControlPanel services={services} />
+      <ControlPanel />
     </div>
   );
 }

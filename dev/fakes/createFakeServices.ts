@@ -34,7 +34,7 @@ export function createFakeServices(environment: FakeEnvironment): FakeServices {
     sharing: { shareFile: environment.deliverFile },
     sharedDirectory: createFakeSharedDirectory(environment),
     network: createFakeNetwork(environment),
-    tcp: createFakeTcp(environment),
+    tcp: createFakeTcp(),
     systemSettings: { openAppSettings: grantPermissions, openLocationSettings: grantPermissions },
     MapView: FakeMapView,
   };

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import type { Services } from '~/services/services';
 import type { Simulation } from '../fakes/simulation';
 import { buildSampleRecords } from '../records/sampleRecords';
 import { previewControls } from './previewControls';
@@ -77,7 +76,7 @@ async function loadSampleData(): Promise<void> {
   location.reload();
 }
 
-export function ControlPanel({ services }: { services: Services }): ReactElement {
+export function ControlPanel(): ReactElement {
   return (
     <aside className="control-panel">
       <h1>Fundort preview</h1>
@@ -111,7 +110,7 @@ export function ControlPanel({ services }: { services: Services }): ReactElement
         name="databaseReads"
         options={['working', 'pending', 'failing']}
       />
-      <TransferControls services={services} />
+      <TransferControls />
     </aside>
   );
 }
