@@ -1,21 +1,34 @@
 import type { Locator, Page } from '@playwright/test';
 import { PHONE_VIEWPORT, type PreviewApp } from '../../scripts/preview/PreviewApp';
 import { expect } from './fixtures';
+import { setTextScale } from './textScale';
 
 const VIEWPORTS = [PHONE_VIEWPORT, { width: 320, height: 568 }];
 const MIN_TARGET_SIZE = 48;
 const LAYOUT_DELAY_MS = 200;
 
-const ALL_VARIANTS = VIEWPORTS.flatMap((viewport) =>
+const NORMAL_TEXT_VARIANTS = VIEWPORTS.flatMap((viewport) =>
   ['en', 'de'].flatMap((language) =>
     (['light', 'dark'] as const).map((colorScheme) => ({
       name: `${language}-${colorScheme}-${viewport.width}`,
       viewport,
       language,
       colorScheme,
+      textScale: 1,
     })),
   ),
 );
+
+const ALL_VARIANTS = [
+  ...NORMAL_TEXT_VARIANTS,
+  {
+    name: 'de-large-text',
+    viewport: PHONE_VIEWPORT,
+    language: 'de',
+    colorScheme: 'light' as const,
+    textScale: 2,
+  },
+];
 
 /** `VARIANTS=en-light-390,de-dark-320` limits a run to those variants. */
 const selectedVariants = ALL_VARIANTS.filter(
@@ -58,8 +71,11 @@ async function captureVariants(page: Page, name: string, runStep: CaptureStep) {
   for (const variant of selectedVariants) {
     await applyVariant(page, variant);
     await runStep(async () => {
+      await setTextScale(page, variant.textScale);
+      if (variant.textScale !== 1) await page.waitForTimeout(LAYOUT_DELAY_MS);
       await page.screenshot({ path: `screenshots/${variant.name}/${name}.png` });
       expect.soft(await listInaccessibleControls(page), `${variant.name}/${name}`).toEqual([]);
+      await setTextScale(page, 1);
     });
   }
   await applyVariant(page, ALL_VARIANTS[0]!);

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { RecordingBar } from '~/components/RecordingBar';
 import { Header } from '~/components/ui/Header';
 import { QueryView } from '~/components/ui/QueryView';
@@ -19,6 +20,7 @@ const Tab = createBottomTabNavigator<Record<TabName, undefined>>();
 export function ExcursionTabs({ navigation, route }: RootScreenProps<'Excursion'>): ReactElement {
   const { t } = useTranslation();
   const query = useQuery(getExcursionSummary, route.params.excursionId);
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const excursion = query.data;
   if (!excursion) {
     return (
@@ -33,7 +35,8 @@ export function ExcursionTabs({ navigation, route }: RootScreenProps<'Excursion'
   return (
     <>
       <RecordingBar />
-      <ExcursionHeader excursion={excursion} />
+      {/* With the keyboard up, the search results need the header's space. */}
+      {!isKeyboardVisible && <ExcursionHeader excursion={excursion} />}
       <Tab.Navigator
         key={excursion.id}
         backBehavior="none"

@@ -32,7 +32,7 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactElement 
       role="tab"
       aria-selected={isSelected}
       onPress={onPress}
-      className="min-h-[54px] flex-1 items-center justify-center pt-1 active:opacity-60"
+      className="min-h-[54px] min-w-14 flex-auto items-center justify-center px-1 pt-1 active:opacity-60"
     >
       <Icon
         name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
@@ -75,7 +75,7 @@ export function TabBar({ state, navigation, insets, addLabel, onAdd }: TabBarPro
       className="flex-row border-t border-border bg-surface"
       style={{ paddingBottom: insets.bottom }}
     >
-      {tabButtons.slice(0, 2)}
+      <View className="flex-1 flex-row">{tabButtons.slice(0, 2)}</View>
       <View className="w-[17%] min-w-14 items-center">
         <Pressable
           role="button"
@@ -87,7 +87,7 @@ export function TabBar({ state, navigation, insets, addLabel, onAdd }: TabBarPro
           <Icon name="add" size={32} color="onFill" />
         </Pressable>
       </View>
-      {tabButtons.slice(2)}
+      <View className="flex-1 flex-row">{tabButtons.slice(2)}</View>
     </View>
   );
 }

@@ -37,19 +37,24 @@ interface FindListProps {
 export function FindList({ excursion, filterText }: FindListProps): ReactElement {
   const { rowLimit, raiseRowLimit } = useRowLimit();
   const query = useQuery(loadFindList, excursion.id, filterText, rowLimit);
+  const emptyState = <NoFinds excursion={excursion} isFiltered={filterText !== ''} />;
   return (
     <QueryView query={query}>
-      {({ finds, attributes }) => (
-        <FlashList
-          {...TAB_LIST_PROPS}
-          data={finds}
-          keyExtractor={(find) => find.id}
-          onEndReached={() => raiseRowLimit(finds.length)}
-          ListHeaderComponent={<ExpectedSpecies excursion={excursion} filterText={filterText} />}
-          ListEmptyComponent={<NoFinds excursion={excursion} isFiltered={filterText !== ''} />}
-          renderItem={({ item: find }) => <FindRow find={find} attributes={attributes} />}
-        />
-      )}
+      {({ finds, attributes }) =>
+        finds.length === 0 && excursion.siteId === null ? (
+          emptyState
+        ) : (
+          <FlashList
+            {...TAB_LIST_PROPS}
+            data={finds}
+            keyExtractor={(find) => find.id}
+            onEndReached={() => raiseRowLimit(finds.length)}
+            ListHeaderComponent={<ExpectedSpecies excursion={excursion} filterText={filterText} />}
+            ListEmptyComponent={emptyState}
+            renderItem={({ item: find }) => <FindRow find={find} attributes={attributes} />}
+          />
+        )
+      }
     </QueryView>
   );
 }

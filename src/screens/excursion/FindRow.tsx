@@ -72,7 +72,12 @@ function CountControl({ find }: { find: FindSummary }): ReactElement {
 
   return (
     <View className="flex-row items-center gap-1 pr-3">
-      <Text testID="count" variant="header" className="tabular-nums">
+      <Text
+        testID="count"
+        variant={(find.count ?? 0) < 1000 ? 'header' : 'metadata'}
+        weight="semibold"
+        className="tabular-nums"
+      >
         {find.count}
       </Text>
       <IconButton

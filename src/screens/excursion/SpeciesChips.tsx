@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { Chip } from '~/components/ui/Chip';
 import type { SpeciesTotal } from '~/db/speciesTotals';
 import { useLanguage } from '~/hooks/useLanguage';
@@ -35,13 +35,15 @@ export function SpeciesChips({ totals, onSelect }: SpeciesChipsProps): ReactElem
       renderItem={({ item: total }) => {
         const name = getDisplayName(total, language);
         return (
-          <Chip
-            icon="add"
-            label={name}
-            detail={String(total.presenceCount)}
-            accessibilityLabel={t('quickEntry.addAnother', { name })}
-            onPress={() => onSelect(toRepeatedIdentification(total))}
-          />
+          <View className="max-w-64">
+            <Chip
+              icon="add"
+              label={name}
+              detail={String(total.presenceCount)}
+              accessibilityLabel={t('quickEntry.addAnother', { name })}
+              onPress={() => onSelect(toRepeatedIdentification(total))}
+            />
+          </View>
         );
       }}
     />

@@ -62,17 +62,21 @@ export function SpeciesTotalList({
   const query = useQuery(listSpeciesTotals, excursion.id, filterText);
   return (
     <QueryView query={query}>
-      {(totals) => (
-        <FlashList
-          {...TAB_LIST_PROPS}
-          data={[...totals].sort((first, second) => second.presenceCount - first.presenceCount)}
-          keyExtractor={getSpeciesKey}
-          ListEmptyComponent={<NoFinds excursion={excursion} isFiltered={filterText !== ''} />}
-          renderItem={({ item: total }) => (
-            <SpeciesTotalRow total={total} onPress={() => onSelect(total.scientificName)} />
-          )}
-        />
-      )}
+      {(totals) =>
+        totals.length === 0 ? (
+          <NoFinds excursion={excursion} isFiltered={filterText !== ''} />
+        ) : (
+          <FlashList
+            {...TAB_LIST_PROPS}
+            data={[...totals].sort((first, second) => second.presenceCount - first.presenceCount)}
+            keyExtractor={getSpeciesKey}
+
+            renderItem={({ item: total }) => (
+              <SpeciesTotalRow total={total} onPress={() => onSelect(total.scientificName)} />
+            )}
+          />
+        )
+      }
     </QueryView>
   );
 }
