@@ -111,7 +111,10 @@ export class PreviewApp {
   }
 
   /** Presses a button that opens the document picker, and picks a path or an in-memory file. */
-  async pickFile(buttonName: string, file: Parameters<FileChooser['setFiles']>[0]): Promise<void> {
+  async pickFile(
+    buttonName: string | RegExp,
+    file: Parameters<FileChooser['setFiles']>[0],
+  ): Promise<void> {
     const fileChooser = this.page.waitForEvent('filechooser');
     await this.pressButton(buttonName);
     await (await fileChooser).setFiles(file);
