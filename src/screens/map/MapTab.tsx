@@ -1,6 +1,7 @@
+import type { ReactElement } from 'react';
 import type { ExcursionTabProps } from '~/navigation/types';
+import { FindMap } from './FindMap';
 
-// TODO: not implemented yet.
-export function MapTab(_props: ExcursionTabProps): null {
-  return null;
+export function MapTab({ excursion }: ExcursionTabProps): ReactElement {
+  return <FindMap excursionId={excursion.id} />;
 }
