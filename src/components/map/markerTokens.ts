@@ -30,7 +30,7 @@ export const HOLLOW_COLOR: MarkerColor = { fill: '#FFFFFF', text: DARK_TEXT_COLO
 export const MARKER_SIZES = {
   find: 20,
   cluster: 34,
-  site: 30,
+  site: 32,
   outline: 2,
   absenceOutline: 4,
 } as const;

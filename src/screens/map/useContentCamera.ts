@@ -13,7 +13,8 @@ export function useContentCamera(content: MapContent, size: MapSize): MapCameraS
   useEffect(() => {
     const { markers, filter } = previousContentRef.current;
     previousContentRef.current = content;
-    const needsFit = markers.length === 0 || filter.species !== content.filter.species;
+    const needsFit =
+      markers.length === 0 || JSON.stringify(filter) !== JSON.stringify(content.filter);
     if (needsFit && content.markers.length > 0)
       cameraStore.setState({ targetCamera: fitMarkers(content.markers, size) });
   }, [cameraStore, content, size]);
