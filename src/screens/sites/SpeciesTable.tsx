@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { SectionList, View } from 'react-native';
+import { CompactSpeciesName } from '~/components/sites/CompactSpeciesName';
+import type { Visit } from '~/db/visits';
+import type { SpeciesHistory } from '~/lib/monitoring/speciesHistory';
+import { getSpeciesKey } from '~/lib/taxa/identification';
+import { OccurrenceCell } from './OccurrenceCell';
+import { SpeciesTableHeader } from './SpeciesTableHeader';
+import { SpeciesTableSummary } from './SpeciesTableSummary';
+import { useVisitColumns, type VisitColumn } from './useVisitColumns';
+
+interface SpeciesRowProps {
+  history: SpeciesHistory;
+  columns: VisitColumn[];
+}
+
+function SpeciesRow({ history, columns }: SpeciesRowProps): ReactElement {
+  return (
+    <View
+      testID="speciesHistory"
+      className="min-h-12 flex-row items-center border-b border-inset bg-surface py-1.5 pl-4 pr-2"
+    >
+      <CompactSpeciesName identification={history} />
+      {columns.map((column) => (
+        <OccurrenceCell key={column.visit.id} history={history} column={column} />
+      ))}
+    </View>
+  );
+}
+
+interface SpeciesTableProps {
+  /** Scrolls with the table, above it. */
+  header: ReactElement;
+  /** Oldest first. */
+  surveys: Visit[];
+  histories: SpeciesHistory[];
+}
+
+/** The species-by-visit table. Its rows are virtualized and its columns paged. */
+export function SpeciesTable({ header, surveys, histories }: SpeciesTableProps): ReactElement {
+  const visitColumns = useVisitColumns(surveys);
+  return (
+    <SectionList
+      sections={histories.length > 0 ? [{ data: histories }] : []}
+      keyExtractor={getSpeciesKey}
+      stickySectionHeadersEnabled
+      onLayout={visitColumns.measureTable}
+      ListHeaderComponent={
+        <>
+          {header}
+          <SpeciesTableSummary surveys={surveys} histories={histories} />
+        </>
+      }
+      renderSectionHeader={() => <SpeciesTableHeader {...visitColumns} />}
+      renderItem={({ item }) => <SpeciesRow history={item} columns={visitColumns.columns} />}
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { useLocation, useLocationWatch } from '~/hooks/useLocation';
+import type { LocationFix } from '~/lib/position/location';
+
+interface UserFix {
+  /** The latest fix. It outlasts a loss of signal, so that lists keep their order. */
+  fix: LocationFix | null;
+  status: 'live' | 'locating' | 'blocked';
+}
+
+/** Follows the user's position while the screen is focused. */
+export function useUserFix(): UserFix {
+  const isFocused = useIsFocused();
+  const { fix, access } = useLocation();
+  const [latestFix, setLatestFix] = useState(fix);
+  useLocationWatch(isFocused);
+  if (isFocused && fix && fix !== latestFix) setLatestFix(fix);
+
+  if (access === 'denied' || access === 'disabled') return { fix: null, status: 'blocked' };
+  return { fix: latestFix, status: fix ? 'live' : 'locating' };
+}
