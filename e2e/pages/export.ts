@@ -4,6 +4,12 @@ import type { PreviewApp } from '../../scripts/preview/PreviewApp';
 
 const FORMAT_LABELS = ['CSV', 'Simple Darwin Core', 'KML', 'GPX'] as const;
 
+export async function openExport(app: PreviewApp, excursionName = 'Isarauen North') {
+  await app.openExcursion(excursionName);
+  await app.pressButton('Export');
+  await getExportButton(app).waitFor();
+}
+
 /** Checks exactly `labels` on the Export screen. */
 export async function chooseFormats(app: PreviewApp, labels: (typeof FORMAT_LABELS)[number][]) {
   for (const label of FORMAT_LABELS)

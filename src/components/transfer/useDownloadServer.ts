@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { useLanguage } from '~/hooks/useLanguage';
 import { useScreenAwake } from '~/hooks/useScreenAwake';
@@ -30,7 +29,6 @@ function upsertClient(clients: DownloadClient[], client: DownloadClient): Downlo
 
 /** Serves `file` from mounting until unmounting, or until the app moves to the background. */
 export function useDownloadServer(file: ServedFile, onDownloaded: () => void): ServerControls {
-  const { t } = useTranslation();
   const language = useLanguage();
   const services = useServices();
   const [state, setState] = useState<ServerState>({ status: 'starting' });
@@ -45,11 +43,7 @@ export function useDownloadServer(file: ServedFile, onDownloaded: () => void): S
       const reason = await serveOnWifi(services, {
         file,
         signal: controllerRef.current.signal,
-        deniedPage: {
-          language,
-          title: t('transfer.deniedPage.title'),
-          message: t('transfer.deniedPage.message'),
-        },
+        language,
         onStart(server) {
           setClients([]);
           setState({ status: 'running', server });

@@ -1,5 +1,7 @@
 import { strToU8 } from 'fflate';
 import type { Language } from '~/i18n/languages';
+import { de } from '~/i18n/locales/de';
+import { en } from '~/i18n/locales/en';
 import { escapeXml } from '../formats/xml';
 import type { ErrorStatus } from './request';
 
@@ -21,11 +23,7 @@ const COMMON_HEADERS = [
   'X-Content-Type-Options: nosniff',
 ];
 
-export interface MessagePage {
-  language: Language;
-  title: string;
-  message: string;
-}
+const DENIED_PAGES = { en: en.transfer.deniedPage, de: de.transfer.deniedPage };
 
 /** Serializes the status line and the headers of a response with `byteCount` bytes of content. */
 export function serializeHead(
@@ -45,10 +43,11 @@ export function serializeDownloadHead(fileName: string, byteCount: number): Uint
   ]);
 }
 
-export function serializeDeniedResponse({ language, title, message }: MessagePage): {
+export function serializeDeniedResponse(language: Language): {
   head: Uint8Array;
   body: Uint8Array;
 } {
+  const { title, message } = DENIED_PAGES[language];
   const body = strToU8(`<!doctype html>
 <html lang="${language}">
 <meta name="color-scheme" content="light dark">

@@ -1,4 +1,4 @@
-import type { MessagePage } from '~/lib/http/response';
+import type { Language } from '~/i18n/languages';
 import { MS_PER_MINUTE } from '~/lib/time/localTime';
 import type { Services } from '~/services/services';
 import type { TcpSocket } from '~/services/tcp';
@@ -22,7 +22,8 @@ export interface DownloadServerOptions {
   /** The first port to try. */
   port: number;
   file: ServedFile;
-  deniedPage: MessagePage;
+  /** Of the page that a computer without access gets. */
+  language: Language;
   onClientChange(client: DownloadClient): void;
   /** Reports that the server has stopped by itself. */
   onStop(reason: 'idle' | 'connectionLost'): void;
@@ -37,7 +38,7 @@ export interface DownloadServer extends Pick<AccessControl, 'answerRequest'> {
 /** Serves `options.file` over HTTP to each computer that the user allows. */
 export async function startDownloadServer(
   { tcp, files }: Pick<Services, 'tcp' | 'files'>,
-  { host, port, file, deniedPage, onClientChange, onStop }: DownloadServerOptions,
+  { host, port, file, language, onClientChange, onStop }: DownloadServerOptions,
 ): Promise<DownloadServer> {
   const connections = new Set<HttpConnection>();
   const downloads = new Set<HttpConnection>();
@@ -90,7 +91,7 @@ export async function startDownloadServer(
     handleRequest(connection, {
       files,
       file,
-      deniedPage,
+      language,
       requestAccess,
       onDownloadChange: (status, sentByteCount) => trackDownload(connection, status, sentByteCount),
     }).then(connection.close, connection.close);

@@ -1,9 +1,5 @@
-import {
-  type MessagePage,
-  serializeDeniedResponse,
-  serializeDownloadHead,
-  serializeHead,
-} from '~/lib/http/response';
+import type { Language } from '~/i18n/languages';
+import { serializeDeniedResponse, serializeDownloadHead, serializeHead } from '~/lib/http/response';
 import type { FileService } from '~/services/files';
 import { readFileChunks } from '../fileStreams';
 import type { HttpConnection } from './httpConnection';
@@ -19,7 +15,7 @@ export type DownloadStatus = 'downloading' | 'completed' | 'interrupted';
 interface RequestContext {
   files: FileService;
   file: ServedFile;
-  deniedPage: MessagePage;
+  language: Language;
   requestAccess(address: string): Promise<boolean>;
   /** Called at the start and the end of a download, and for each whole percent in between. */
   onDownloadChange(status: DownloadStatus, sentByteCount: number): void;
@@ -56,7 +52,7 @@ export async function handleRequest(
     await connection.writeBytes(serializeDownloadHead(fileName, byteCount));
     if (request.method === 'GET') await sendFile(connection, context);
   } else {
-    const { head, body } = serializeDeniedResponse(context.deniedPage);
+    const { head, body } = serializeDeniedResponse(context.language);
     await connection.writeBytes(head);
     if (request.method === 'GET') await connection.writeBytes(body);
   }

@@ -9,10 +9,7 @@ const PORT = 8080;
 
 export type StopReason = 'aborted' | 'idle' | 'connectionLost' | 'noWifi';
 
-interface ServeOptions extends Pick<
-  DownloadServerOptions,
-  'file' | 'deniedPage' | 'onClientChange'
-> {
+interface ServeOptions extends Pick<DownloadServerOptions, 'file' | 'language' | 'onClientChange'> {
   signal: AbortSignal;
   onStart(server: DownloadServer): void;
 }
