@@ -4,11 +4,14 @@ import type { FakeEnvironment } from './simulation';
 const DIRECTORY_NAME = 'Documents';
 
 export function createFakeSharedDirectory({
+  simulation,
   files,
   deliverFile,
 }: FakeEnvironment): SharedDirectoryService {
   function getUriInMode(mode: 'fixed' | 'picked'): string | null {
-    return mode === 'fixed' ? files.getCacheUri(DIRECTORY_NAME) : null;
+    return simulation.getState().exportDirectory === mode
+      ? files.getCacheUri(DIRECTORY_NAME)
+      : null;
   }
   return {
     getFixedDirectoryUri: () => getUriInMode('fixed'),

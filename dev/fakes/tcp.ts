@@ -4,7 +4,7 @@ import type { TcpService, TcpSocket } from '~/services/tcp';
 let acceptConnection: ((socket: TcpSocket) => void) | null = null;
 
 /** An in-memory network with one port. `sendFakeRequest` connects to it. */
-export function createFakeTcp(_environment?: unknown): TcpService {
+export function createFakeTcp(): TcpService {
   return {
     createServer: async (onConnection) => ({
       on: () => undefined,

@@ -20,7 +20,7 @@ async function requestDownload(): Promise<string> {
 }
 
 /** Simulates a computer on the phone's Wi-Fi, against the app's real server code. */
-export function TransferControls(_props: { services?: unknown }): ReactElement {
+export function TransferControls(): ReactElement {
   const [statusText, setStatusText] = useState('Export by “Local network” first.');
 
   async function openAddress(): Promise<void> {

@@ -23,14 +23,14 @@ it('has columns for current attributes, then for deleted and find-only ones with
 
   expect(archive.readTable('attributes.csv')).toMatchObject([
     { column: 'unanswered', label: 'Height', type: 'number', unit: 'cm' },
-    { column: 'deleted' },
     { column: 'own' },
+    { column: 'deleted' },
   ]);
   expect(archive.readTable('finds.csv')).toMatchObject([
     { unanswered: '', deleted: 'kept', own: 'false' },
   ]);
   expect(archive.readTable('occurrence.csv')).toMatchObject([
-    { dynamicProperties: '{"deleted":"kept","own":false}' },
+    { dynamicProperties: '{"own":false,"deleted":"kept"}' },
   ]);
 });
 
