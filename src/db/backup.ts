@@ -10,7 +10,7 @@ import type { SqlReader, Transaction } from './connection';
 import { selectEntities, type Table, upsertEntities } from './table';
 import * as tables from './tables';
 
-export interface StoredRecords extends BackupRecords {
+interface StoredRecords extends BackupRecords {
   photos: Photo;
 }
 
@@ -32,7 +32,7 @@ interface PageKey {
   rowId: number;
 }
 
-export interface BackupContents {
+interface BackupContents {
   recordCounts: RecordCounts;
   photoByteCount: number;
 }

@@ -1,3 +1,4 @@
+import { type LocalTime, toWallClock } from '../time/localTime';
 import { assertIntact, decodeOrRefuse, InvalidBackupError } from './backupError';
 import { RECORD_TYPES, type RecordCounts, type RecordType } from './backupRecords';
 import { isCount, isObject, isTimestamp } from './fieldRules';
@@ -12,6 +13,11 @@ export interface Manifest {
   recordCounts: RecordCounts;
   /** The uncompressed size of every other entry, by entry name. */
   entryByteCounts: Record<string, number>;
+}
+
+/** Returns a name such as `Fundort-backup-2027-05-15-1830.zip`. */
+export function getBackupFileName(time: LocalTime): string {
+  return `Fundort-backup-${toWallClock(time).replace('T', '-').replace(':', '')}.zip`;
 }
 
 export function getRecordsEntryName(type: RecordType): string {

@@ -1,6 +1,8 @@
+import { BackupScreen } from '~/screens/backup/BackupScreen';
+import { Stack } from '../stack';
+
 export type BackupRoutes = {
   Backup: undefined;
 };
 
-// TODO: not implemented yet.
-export const backupRoutes = <></>;
+export const backupRoutes = <Stack.Screen name="Backup" component={BackupScreen} />;

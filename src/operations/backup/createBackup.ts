@@ -1,9 +1,4 @@
-import {
-  type BackupContents,
-  getBackupContents,
-  listPhotoFiles,
-  readStoredRecords,
-} from '~/db/backup';
+import { getBackupContents, listPhotoFiles, readStoredRecords } from '~/db/backup';
 import type { SqlReader } from '~/db/connection';
 import { type BackupOptions, startStage } from '~/lib/backup/backupProgress';
 import { RECORD_TYPES, sumRecordCounts } from '~/lib/backup/backupRecords';
@@ -19,25 +14,11 @@ import type { FileService } from '~/services/files';
 import type { RecordStorage } from '../recordStorage';
 import { writeZipFile, type ZipWriter } from '../zipWriter';
 
-const EMPTY_BACKUP_BYTE_COUNT = 2_000;
-const COMPRESSED_RECORD_BYTE_COUNT = 100;
-/** A photo's zip headers and its line in the manifest. */
-const PHOTO_OVERHEAD_BYTE_COUNT = 300;
-
 type EntryByteCounts = Manifest['entryByteCounts'];
 
 export interface BackupResult {
   /** Photos whose record is in the backup, but whose file is missing on this phone. */
   missingPhotoCount: number;
-}
-
-export function estimateBackupByteCount({ recordCounts, photoByteCount }: BackupContents): number {
-  return (
-    EMPTY_BACKUP_BYTE_COUNT +
-    sumRecordCounts(recordCounts) * COMPRESSED_RECORD_BYTE_COUNT +
-    recordCounts.photos * PHOTO_OVERHEAD_BYTE_COUNT +
-    photoByteCount
-  );
 }
 
 async function addRecordEntries(
