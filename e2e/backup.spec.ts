@@ -14,7 +14,12 @@ import { expect, test } from './support/fixtures';
 
 /** One excursion with one find, on a phone that added its own `sex` to the built-in template. */
 function buildVolunteerRecords(name: string, scientificName: string, sex: string): RecordSet {
-  const excursion = buildExcursion({ id: createId(), name, startedAt: Date.now(), updatedAt: Date.now() });
+  const excursion = buildExcursion({
+    id: createId(),
+    name,
+    startedAt: Date.now(),
+    updatedAt: Date.now(),
+  });
   const attribute = buildAttribute({ label: 'Sex', key: 'sex' });
   const values = { [attribute.id]: sex };
   return {

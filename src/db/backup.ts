@@ -5,7 +5,7 @@ import {
   type RecordCounts,
   type RecordType,
 } from '~/lib/backup/backupRecords';
-import type { Attribute, Excursion, Photo } from '~/lib/entities';
+import type { Excursion, Photo } from '~/lib/entities';
 import type { SqlReader, Transaction } from './connection';
 import { selectEntities, type Table, upsertEntities } from './table';
 import * as tables from './tables';
@@ -102,14 +102,6 @@ export type RecordMerger<Type extends RecordType> = (
   local: StoredRecords[Type] | undefined,
   restored: BackupRecords[Type],
 ) => StoredRecords[Type];
-
-export async function hasAttributeValues(
-  reader: SqlReader,
-  attribute: Attribute,
-): Promise<boolean> {
-  const sql = 'SELECT 1 FROM finds WHERE templateId = ? AND instr("values", ?) LIMIT 1';
-  return (await reader.getFirstRow(sql, [attribute.templateId, `"${attribute.id}":`])) !== null;
-}
 
 /** Clears `deletedAt` of the attributes `ids`, except where their template shows that key already. */
 export async function undeleteAttributes(

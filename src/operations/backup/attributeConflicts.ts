@@ -1,5 +1,6 @@
 import { v5 as deriveUuid } from 'uuid';
-import { getLocalRecords, hasAttributeValues } from '~/db/backup';
+import { hasAttributeValues } from '~/db/attributes';
+import { getLocalRecords } from '~/db/backup';
 import type { SqlReader } from '~/db/connection';
 import { getValueSignature, selectNewer } from '~/lib/backup/mergeRules';
 import type { Attribute, Find } from '~/lib/entities';
@@ -29,7 +30,7 @@ export async function findAttributeConflicts(
       const local = localAttributes.get(restored.id);
       if (!local?.templateId || getValueSignature(local) === getValueSignature(restored)) continue;
       if (selectNewer(local, restored) === local) olderAttributes.push(restored);
-      else if (await hasAttributeValues(reader, local)) conflicts.add(restored);
+      else if (await hasAttributeValues(reader, local.id)) conflicts.add(restored);
     }
   });
 

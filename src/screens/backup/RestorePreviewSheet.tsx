@@ -71,7 +71,10 @@ export function RestorePreviewSheet({
           <ChangesRow key={type} type={type} changes={changes[type]} />
         ))}
         {missingPhotoCount > 0 && (
-          <Notice tone="warning" message={t('backup.missingPhotos', { count: missingPhotoCount })} />
+          <Notice
+            tone="warning"
+            message={t('backup.missingPhotos', { count: missingPhotoCount })}
+          />
         )}
         <Notice message={t('restore.mergeRule')} />
       </ScrollView>

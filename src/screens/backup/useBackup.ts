@@ -1,5 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { type Transfer, type TransferRequest, useTransfer } from '~/components/transfer/useTransfer';
+import {
+  type Transfer,
+  type TransferRequest,
+  useTransfer,
+} from '~/components/transfer/useTransfer';
 import { useLanguage } from '~/hooks/useLanguage';
 import { type Query, useQuery } from '~/hooks/useQuery';
 import { useRecordStorage } from '~/hooks/useRecordStorage';
