@@ -10,6 +10,7 @@ import {
   downloadBackup,
   restoreBackupFile,
 } from './pages/backup';
+import { chooseChannel, exportToComputer } from './pages/export';
 import { expect, test } from './support/fixtures';
 
 /** One excursion with one find, on a phone that added its own `sex` to the built-in template. */
@@ -54,10 +55,17 @@ test('a project lead merges the backups of two volunteers', async ({ app }) => {
 
   for (const backupFile of backupFiles) await restoreBackupFile(app, backupFile);
 
+  await expect(app.getByTestId('recordingBar')).toBeHidden();
   await app.pressButton('Back');
-  await app.openTab('Excursions');
-  await expect(app.getByTestId('excursion')).toHaveCount(2);
-  await expect(app.getText('Recording')).toHaveCount(0);
+  await app.openMenuEntry('Export');
+  await app.page.getByRole('checkbox', { name: 'Select all' }).click();
+  await app.pressButton('Use 2 excursions');
+  const { archive } = await exportToComputer(app);
+  const rows = archive.readTable('occurrence.csv');
+  expect(rows.map(({ scientificName, sex }) => [scientificName, sex]).sort()).toEqual([
+    ['Lanius collurio', 'male'],
+    ['Parus major', 'female'],
+  ]);
 });
 
 test('previews the counts, and brings back deleted finds', async ({ app }) => {
@@ -80,18 +88,18 @@ test('previews the counts, and brings back deleted finds', async ({ app }) => {
 test('remembers the date of a backup only once it is delivered', async ({ app }) => {
   await app.page.clock.setFixedTime('2027-05-15T18:30:00+02:00');
   await app.openMenuEntry('Backup');
-  await app.page.getByRole('radio', { name: 'Local network' }).click();
+  await chooseChannel(app, 'Local network');
   await app.pressButton('Back up everything');
-  await app.pressDialogButton(/^Stop/);
-  await expect(app.getByTestId('last-backup')).toHaveText('None yet');
+  await app.pressDialogButton('Stop');
+  await expect(app.getByTestId('lastBackup')).toHaveText('None yet');
 
-  await app.page.getByRole('radio', { name: 'Computer' }).click();
+  await chooseChannel(app, 'Computer');
   const { name } = await downloadBackup(app);
   await app.start();
   await app.openMenuEntry('Backup');
 
   expect(name).toBe('Fundort-backup-2027-05-15-1830.zip');
-  await expect(app.getByTestId('last-backup')).toHaveText('15 May 2027, 18:30');
+  await expect(app.getByTestId('lastBackup')).toHaveText('15 May 2027, 18:30');
 });
 
 test('explains a truncated backup and a lack of space, and changes nothing', async ({ app }) => {

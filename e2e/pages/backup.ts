@@ -26,10 +26,8 @@ export function createBackupOnOtherPhone(records: RecordSet): Promise<BackupFile
 }
 
 /** Picks `file` on the Backup screen, which then shows its preview or refuses it. */
-export async function chooseBackupFile(app: PreviewApp, file: BackupFile) {
-  const fileChooserEvent = app.page.waitForEvent('filechooser');
-  await app.pressButton(/^Restore a backup/);
-  await (await fileChooserEvent).setFiles({ ...file, mimeType: 'application/zip' });
+export function chooseBackupFile(app: PreviewApp, file: BackupFile) {
+  return app.pickFile(/^Restore a backup/, { ...file, mimeType: 'application/zip' });
 }
 
 export async function confirmRestore(app: PreviewApp) {

@@ -8,7 +8,7 @@ const LONG_FILE_NAME =
 
 test('backup', async ({ app }) => {
   await app.openMenuEntry('Backup');
-  await app.getByTestId('last-backup').waitFor();
+  await app.getByTestId('lastBackup').waitFor();
   await captureScreen(app, 'backup-empty');
 
   await app.insertRecords(buildSampleRecords());

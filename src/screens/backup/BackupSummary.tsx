@@ -31,7 +31,7 @@ function LastBackup(): ReactElement {
         <Text variant="metadata" color="secondary">
           {t('backup.lastBackup')}
         </Text>
-        <Text testID="last-backup" variant="header">
+        <Text testID="lastBackup" variant="header">
           {hasBackup ? formatDateTime(getDeviceTime(lastBackupAt), language) : t('backup.never')}
         </Text>
       </View>
