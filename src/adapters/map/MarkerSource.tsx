@@ -13,11 +13,13 @@ import {
 } from '~/lib/map/markerFeatures';
 import type { MapViewProps } from '~/services/mapView';
 import {
+  ABSENCE_CENTER_STYLE,
   CLUSTER_PROPERTIES,
   FIND_CIRCLE_STYLE,
   FIND_COUNT_STYLE,
   HAS_NO_SITE,
   HAS_SITE,
+  IS_ABSENCE,
   SITE_IMAGE_NAME,
   SITE_STYLE,
 } from './markerStyles';
@@ -67,6 +69,7 @@ export const MarkerSource = memo(function MarkerSource({
         onPress={pressFeature}
       >
         <CircleLayer id="findCircles" filter={HAS_NO_SITE} style={FIND_CIRCLE_STYLE} />
+        <CircleLayer id="absenceCenters" filter={IS_ABSENCE} style={ABSENCE_CENTER_STYLE} />
         <SymbolLayer id="findCounts" filter={HAS_NO_SITE} style={FIND_COUNT_STYLE} />
         <SymbolLayer id="sites" filter={HAS_SITE} style={SITE_STYLE} />
       </ShapeSource>

@@ -36,7 +36,7 @@ export const CLUSTER_PROPERTIES = Object.fromEntries(
 
 export const HAS_SITE: Expression = ['>', ['get', 'siteCount'], 0];
 export const HAS_NO_SITE: Expression = ['==', ['get', 'siteCount'], 0];
-const IS_ABSENCE: Expression = ['==', ['get', 'presenceCount'], 0];
+export const IS_ABSENCE: Expression = ['all', HAS_NO_SITE, ['==', ['get', 'presenceCount'], 0]];
 const HAS_SEVERAL_FINDS: Expression = ['>', ['get', 'findCount'], 1];
 const FIND_COUNT_TEXT: Expression = ['to-string', ['get', 'findCount']];
 
@@ -61,23 +61,24 @@ const COUNT_STYLE: SymbolLayerStyle = {
   textAllowOverlap: true,
 };
 
-const OUTLINE_WIDTH: Expression = [
+const RADIUS: Expression = [
   'case',
-  IS_ABSENCE,
-  MARKER_SIZES.absenceOutline,
-  MARKER_SIZES.outline,
+  HAS_SEVERAL_FINDS,
+  MARKER_SIZES.cluster / 2,
+  MARKER_SIZES.find / 2,
 ];
 
 export const FIND_CIRCLE_STYLE: CircleLayerStyle = {
   // Mapbox draws the stroke outside the radius.
-  circleRadius: [
-    '-',
-    ['case', HAS_SEVERAL_FINDS, MARKER_SIZES.cluster / 2, MARKER_SIZES.find / 2],
-    OUTLINE_WIDTH,
-  ],
-  circleColor: ['case', IS_ABSENCE, HOLLOW_COLOR.fill, getTemplateColor('fill')],
-  circleStrokeColor: ['case', IS_ABSENCE, getTemplateColor('fill'), MARKER_OUTLINE_COLOR],
-  circleStrokeWidth: OUTLINE_WIDTH,
+  circleRadius: ['-', RADIUS, MARKER_SIZES.outline],
+  circleColor: getTemplateColor('fill'),
+  circleStrokeColor: MARKER_OUTLINE_COLOR,
+  circleStrokeWidth: MARKER_SIZES.outline,
+};
+
+export const ABSENCE_CENTER_STYLE: CircleLayerStyle = {
+  circleRadius: ['-', RADIUS, MARKER_SIZES.outline + MARKER_SIZES.absenceRing],
+  circleColor: HOLLOW_COLOR.fill,
 };
 
 export const FIND_COUNT_STYLE: SymbolLayerStyle = {

@@ -37,17 +37,25 @@ export function FindSymbol({
   const size = findCount > 1 ? MARKER_SIZES.cluster : MARKER_SIZES.find;
   return (
     <View
-      testID="findSymbol"
-      className="items-center justify-center rounded-full"
+      className="rounded-full"
       style={{
         minWidth: size,
         height: size,
-        backgroundColor: fill,
-        borderColor: isAbsence ? templateColor.fill : MARKER_OUTLINE_COLOR,
-        borderWidth: isAbsence ? MARKER_SIZES.absenceOutline : MARKER_SIZES.outline,
+        padding: MARKER_SIZES.outline,
+        backgroundColor: MARKER_OUTLINE_COLOR,
       }}
     >
-      {findCount > 1 && <CountText count={findCount} color={text} />}
+      <View
+        testID="findSymbol"
+        className="flex-1 items-center justify-center rounded-full"
+        style={{
+          backgroundColor: fill,
+          borderColor: templateColor.fill,
+          borderWidth: isAbsence ? MARKER_SIZES.absenceRing : 0,
+        }}
+      >
+        {findCount > 1 && <CountText count={findCount} color={text} />}
+      </View>
     </View>
   );
 }

@@ -9,10 +9,10 @@ export const MARKER_OUTLINE_COLOR = '#FFFFFF';
 const LIGHT_TEXT_COLOR = '#FFFFFF';
 const DARK_TEXT_COLOR = '#030712';
 
-/** Six Okabe-Ito colours and two dark ones. The blues come last, as the user's location is blue. */
+/** Six Okabe-Ito colours and two further ones. The blues come last, as the user's location is blue. */
 export const TEMPLATE_COLORS: readonly MarkerColor[] = [
   { fill: '#D55E00', text: DARK_TEXT_COLOR },
-  { fill: '#5D3A9B', text: LIGHT_TEXT_COLOR },
+  { fill: '#7B4FC9', text: LIGHT_TEXT_COLOR },
   { fill: '#009E73', text: DARK_TEXT_COLOR },
   { fill: '#E69F00', text: DARK_TEXT_COLOR },
   { fill: '#CC79A7', text: DARK_TEXT_COLOR },
@@ -32,7 +32,7 @@ export const MARKER_SIZES = {
   cluster: 34,
   site: 32,
   outline: 2,
-  absenceOutline: 4,
+  absenceRing: 3,
 } as const;
 
 /** The palette repeats. A null `colorIndex` stands for several templates. */

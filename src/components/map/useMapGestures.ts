@@ -1,6 +1,6 @@
 import { useCallback, useMemo } from 'react';
-import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
-import { cancelAnimation, useSharedValue } from 'react-native-reanimated';
+import { type ComposedGesture, Gesture, type PanGesture } from 'react-native-gesture-handler';
+import { cancelAnimation, type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { CAMERA_ANIMATION_MS, clampZoom, type MapSize } from '~/lib/map/camera';
 import { clampValue, getWorldSizePx, toCoordinates, type WorldPoint } from '~/lib/map/projection';
@@ -43,6 +43,22 @@ function setCenter(camera: AnimatedCamera, center: WorldPoint): void {
   camera.y.set(center.y);
 }
 
+function createPanGesture(camera: AnimatedCamera, endedAtMs: SharedValue<number>): PanGesture {
+  return Gesture.Pan()
+    .averageTouches(true)
+    .onStart(() => cancelAnimation(camera.zoom))
+    .onChange(({ changeX, changeY }) =>
+      setCenter(camera, getOffsetPoint(camera, -changeX, -changeY)),
+    )
+    .onEnd(({ velocityX, velocityY }) => {
+      endedAtMs.set(Date.now());
+      if (Math.hypot(velocityX, velocityY) < MIN_FLING_VELOCITY_PX_PER_S) return;
+      const factor = -FLING_DISTANCE_PER_VELOCITY_S;
+      const center = getOffsetPoint(camera, velocityX * factor, velocityY * factor);
+      animateCamera(camera, center, camera.zoom.get(), FLING_DURATION_MS);
+    });
+}
+
 /** Pan with momentum, pinch, double tap and long press. All run on the UI thread. */
 export function useMapGestures(
   camera: AnimatedCamera,
@@ -53,19 +69,7 @@ export function useMapGestures(
 
   const gesture = useMemo(() => {
     const reportLongPress = (point: WorldPoint): void => onLongPress?.(toCoordinates(point));
-    const pan = Gesture.Pan()
-      .averageTouches(true)
-      .onStart(() => cancelAnimation(camera.zoom))
-      .onChange(({ changeX, changeY }) =>
-        setCenter(camera, getOffsetPoint(camera, -changeX, -changeY)),
-      )
-      .onEnd(({ velocityX, velocityY }) => {
-        panEndedAtMs.set(Date.now());
-        if (Math.hypot(velocityX, velocityY) < MIN_FLING_VELOCITY_PX_PER_S) return;
-        const factor = -FLING_DISTANCE_PER_VELOCITY_S;
-        const center = getOffsetPoint(camera, velocityX * factor, velocityY * factor);
-        animateCamera(camera, center, camera.zoom.get(), FLING_DURATION_MS);
-      });
+    const pan = createPanGesture(camera, panEndedAtMs);
     const pinch = Gesture.Pinch().onChange(({ focalX, focalY, scaleChange }) => {
       const zoom = clampZoom(camera.zoom.get() + Math.log2(scaleChange));
       setCenter(camera, getZoomCenter(camera, focalX - width / 2, focalY - height / 2, zoom));

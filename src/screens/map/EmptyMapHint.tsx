@@ -11,7 +11,7 @@ export function EmptyMapHint({ omittedFindCount }: { omittedFindCount: number })
   return (
     <View
       pointerEvents="none"
-      className="mt-1 flex-row gap-2 rounded-2xl bg-surface p-3"
+      className="mt-1 flex-row gap-2 rounded-2xl border border-outline bg-surface p-3"
       style={FLOATING_SHADOW}
     >
       <Icon name="location-outline" color="accent" />

@@ -44,7 +44,7 @@ function LoadedFindMap({ content, size, speciesFilter }: LoadedFindMapProps): Re
       onBackgroundPress={clearSelection}
       onLongPress={placement.startPlacement}
     >
-      <View pointerEvents="box-none" className="flex-row flex-wrap gap-x-2">
+      <View pointerEvents="box-none" className="flex-row gap-2">
         {(content.legendEntries.length > 0 || filter.species) && speciesFilter}
         {markers.length > 0 && <Legend content={content} />}
       </View>

@@ -32,7 +32,7 @@ export function Legend({ content }: { content: MapContent }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const { legendEntries, omittedFindCount } = content;
   return (
-    <>
+    <View className="max-w-[50%]">
       <Chip label={t('map.legend.title')} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <Sheet title={t('map.legend.title')} onClose={() => setIsOpen(false)}>
@@ -62,6 +62,6 @@ export function Legend({ content }: { content: MapContent }): ReactElement {
           </ScrollView>
         </Sheet>
       )}
-    </>
+    </View>
   );
 }

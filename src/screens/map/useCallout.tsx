@@ -23,7 +23,7 @@ export function useCallout(marker: MapMarker | undefined, size: MapSize): MapCal
       <View
         testID="callout"
         aria-live="polite"
-        className="overflow-hidden rounded-2xl border border-border bg-surface"
+        className="overflow-hidden rounded-2xl border border-outline bg-surface"
         style={FLOATING_SHADOW}
       >
         {record && <MarkerRecordRow record={record} className="p-2.5" onPress={openRecord} />}

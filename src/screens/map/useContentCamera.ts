@@ -5,19 +5,17 @@ import { fitMarkers } from '~/lib/map/markers';
 import type { MapCameraStore } from '~/services/mapView';
 import { useCameraStore } from './useCameraStore';
 
-/** Fits the first markers, and those of each new species filter. Other changes keep the view. */
-export function useContentCamera(content: MapContent, size: MapSize): MapCameraStore {
-  const cameraStore = useCameraStore(() => fitMarkers(content.markers, size));
-  const previousContentRef = useRef(content);
+/** Fits the first markers, and again for a new filter or width. Other changes keep the view. */
+export function useContentCamera({ markers, filter }: MapContent, size: MapSize): MapCameraStore {
+  const cameraStore = useCameraStore(() => fitMarkers(markers, size));
+  const fitKey = markers.length > 0 ? JSON.stringify([filter, size.width]) : null;
+  const previousFitKeyRef = useRef(fitKey);
 
   useEffect(() => {
-    const { markers, filter } = previousContentRef.current;
-    previousContentRef.current = content;
-    const needsFit =
-      markers.length === 0 || JSON.stringify(filter) !== JSON.stringify(content.filter);
-    if (needsFit && content.markers.length > 0)
-      cameraStore.setState({ targetCamera: fitMarkers(content.markers, size) });
-  }, [cameraStore, content, size]);
+    if (fitKey !== null && fitKey !== previousFitKeyRef.current)
+      cameraStore.setState({ targetCamera: fitMarkers(markers, size) });
+    previousFitKeyRef.current = fitKey;
+  }, [cameraStore, fitKey, markers, size]);
 
   return cameraStore;
 }
