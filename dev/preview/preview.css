@@ -93,3 +93,8 @@
 [data-testid='dragHandle'] {
   touch-action: none;
 }
+
+/* A browser scrolls hidden overflow to reveal a focused marker, which a phone does not. */
+[data-testid='greyMap'] {
+  overflow: clip !important;
+}

@@ -8,7 +8,7 @@ const VARIANT_CLASSES = {
   outlined: 'h-10 w-11 border border-outline',
   selected: 'h-10 w-10 bg-accentTint',
   plain: 'h-10 w-10',
-  floating: 'h-12 w-12 bg-surface',
+  floating: 'h-12 w-12 border border-outline bg-surface',
   /** On a photo or the camera's viewfinder; use it with the `onFill` colour. */
   media: 'h-11 w-11 bg-mediaScrim',
 };
