@@ -19,7 +19,7 @@ const MAX_UNIT_LENGTH = 30;
 const MAX_OPTION_LENGTH = 200;
 const MAX_OPTION_COUNT = 500;
 
-const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
+export const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 
 function hasDuplicates(values: readonly unknown[]): boolean {
   return new Set(values).size < values.length;
@@ -31,7 +31,7 @@ function isValidOption(option: unknown): boolean {
   );
 }
 
-function isCalendarDate(text = ''): boolean {
+export function isCalendarDate(text = ''): boolean {
   const date = new Date(`${text}T00:00:00Z`);
   return !Number.isNaN(date.getTime()) && date.toISOString().slice(0, 10) === text;
 }

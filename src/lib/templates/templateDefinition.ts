@@ -43,9 +43,18 @@ function rejectViolation(violation: Violation | undefined): void {
 /** Validates `source`, fills in defaults and drops unknown fields. Throws a `TemplateError`. */
 export function parseTemplateDefinition(source: object): TemplateDefinition {
   rejectViolation(listViolations(templateSchema, source)[0]);
-  const { id, name, version, attributes } = templateSchema.cast(source);
+  // yup's `cast` throws on an unknown field that is named like a property of Object.
+  const {
+    id,
+    name,
+    version,
+    attributes: sourceAttributes,
+  } = { ...templateSchema.getDefault(), ...(source as TemplateDefinition) };
+  const attributes = sourceAttributes.map((attribute) =>
+    toDefinition({ ...attributeSchema.getDefault(), ...attribute }),
+  );
   rejectViolation(findDuplicate(attributes, 'key') ?? findDuplicate(attributes, 'id'));
-  return { id, name, version, attributes: attributes.map(toDefinition) };
+  return { id, name, version, attributes };
 }
 
 export function copyWithNewIds(definition: TemplateDefinition): TemplateDefinition {

@@ -40,14 +40,14 @@ export function AttributeEditorScreen({ route }: RootScreenProps<'AttributeEdito
   const footer =
     findTemplateId && !attribute ? (
       <ButtonPair
-        secondary={{ label: t('attributes.findOnly'), onPress: editor.saveAttribute }}
+        secondary={{ label: t('attributes.findOnly'), onPress: editor.submitAttribute }}
         primary={{
           label: t('attributes.saveToTemplate'),
-          onPress: () => editor.saveAttribute(findTemplateId),
+          onPress: editor.saveToTemplate,
         }}
       />
     ) : (
-      <Button label={t('common.done')} onPress={editor.saveAttribute} />
+      <Button label={t('common.done')} onPress={editor.submitAttribute} />
     );
   return (
     <FormScreen

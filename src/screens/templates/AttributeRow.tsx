@@ -75,7 +75,7 @@ export function AttributeRow(props: AttributeRowProps): ReactElement {
   const { attribute, editor, isDragging, hasMoveButtons } = props;
   return (
     <View
-      testID="attribute"
+      testID={isDragging ? 'draggedAttribute' : 'attribute'}
       className="border-b border-border"
       style={isDragging && FLOATING_SHADOW}
     >

@@ -38,13 +38,15 @@ export interface AttributeEditor {
   updateDraft(changes: Partial<AttributeDraft>): void;
   /** A new attribute's key follows its label until the user types another key. */
   setLabel(label: string): void;
-  /** Stores the attribute in the template with `templateId`, or else hands it to the caller. */
-  saveAttribute(templateId?: string): void;
+  /** Hands the attribute to the screen that opened the editor. */
+  submitAttribute(): void;
+  /** Stores the attribute in the template with `findTemplateId`. */
+  saveToTemplate(): void;
   deleteAttribute(): void;
 }
 
 export function useAttributeEditor(
-  { attribute: original, formKeys, deletedAttributes }: AttributeEditorParams,
+  { attribute: original, formKeys, deletedAttributes, findTemplateId }: AttributeEditorParams,
   onInvalid: (violations: Violation[]) => void,
 ): AttributeEditor {
   const { t } = useTranslation();
@@ -75,10 +77,12 @@ export function useAttributeEditor(
     return isConfirmed ? deleted : null;
   }
 
-  async function saveAttribute(templateId?: string): Promise<void> {
+  async function saveAttribute(destination: 'caller' | 'template'): Promise<void> {
     const restored = await offerRestore();
     const result = restored ?? attribute;
     const isValid = restored !== null || violations.length === 0;
+    // A restored attribute belongs to its template, never to one find.
+    const templateId = (destination === 'template' || restored) && findTemplateId;
     if (!isValid) onInvalid(violations);
     form.submitForm({
       isValid,
@@ -93,7 +97,8 @@ export function useAttributeEditor(
   return {
     draft,
     updateDraft,
-    saveAttribute,
+    submitAttribute: () => saveAttribute('caller'),
+    saveToTemplate: () => saveAttribute('template'),
     violations: form.isSubmitted ? violations : [],
     saveError: form.saveError,
     setLabel(label) {

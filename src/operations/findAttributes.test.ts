@@ -1,0 +1,166 @@
+import { getLockedValues } from '~/db/attributeLocks';
+import { listFindAttributes } from '~/db/attributes';
+import type { Database } from '~/db/connection';
+import { upsertFindDraft } from '~/db/findDrafts';
+import { getFind } from '~/db/finds';
+import { toDefinition } from '~/lib/attributes/attributeDefinition';
+import { type Attribute, BASIC_TEMPLATE_ID } from '~/lib/entities';
+import { editOwnAttribute, listFormAttributes } from '~/lib/finds/findAttributes';
+import { type FindDraft, toFind } from '~/lib/finds/findDraft';
+import {
+  buildAttribute,
+  buildExcursion,
+  buildFind,
+  buildIdentification,
+  EXCURSION_ID,
+} from '../../dev/records/builders';
+import { createTestDatabase } from '../../dev/testing/testStorage';
+import { loadFindForm, saveFind } from './findForm';
+import { saveQuickFind } from './quickEntry';
+import { updateTemplate } from './templates';
+
+const layer = buildAttribute({
+  key: 'layer',
+  type: 'choice',
+  options: ['herb', 'tree'],
+  required: true,
+});
+const ownHeight = toDefinition(
+  buildAttribute({ label: 'Own height', key: 'height', type: 'number' }),
+);
+const herbValues = { [layer.id]: 'herb' };
+const lockedHerb = { values: herbValues, lockStates: { [layer.id]: true } };
+const withOwnHeight = {
+  values: { ...herbValues, [ownHeight.id]: '1,5' },
+  ownAttributes: [ownHeight],
+};
+
+let database: Database;
+
+beforeEach(async () => {
+  database = await createTestDatabase({ excursions: [buildExcursion()], attributes: [layer] });
+});
+
+function loadForm(findId: string, count?: number) {
+  return loadFindForm(database, EXCURSION_ID, findId, {
+    identification: buildIdentification(),
+    count,
+  });
+}
+
+/** Opens the form, applies `changes` and saves. Returns the stored values. */
+async function submitForm(findId: string, changes: Partial<FindDraft>) {
+  const { initialDraft, savedFind, templateAttributes } = await loadForm(findId);
+  const draft = { ...initialDraft, ...changes };
+  const result = toFind(draft, savedFind, Date.now(), templateAttributes);
+  if ('errors' in result) throw new Error(`draft has errors ${JSON.stringify(result.errors)}`);
+  await saveFind(database, result.find, draft);
+  return (await getFind(database, findId))?.values;
+}
+
+function setTemplateAttributes(attributes: Attribute[]) {
+  return updateTemplate(database, BASIC_TEMPLATE_ID, { attributes });
+}
+
+describe('template changes', () => {
+  it.each([
+    [
+      'its attribute was renamed and its option removed',
+      [{ ...layer, label: 'Stratum', options: ['tree'] }],
+    ],
+    ['its attribute was deleted', []],
+    ['a required attribute was added', [layer, buildAttribute({ required: true })]],
+  ])('saves an old find with its value after %s', async (_description, attributes) => {
+    await submitForm('first', { values: herbValues });
+    await setTemplateAttributes(attributes);
+
+    expect(await submitForm('first', { notes: 'Checked' })).toEqual(herbValues);
+  });
+
+  it('rejects clearing a required value', async () => {
+    await submitForm('first', { values: herbValues });
+
+    await expect(submitForm('first', { values: {} })).rejects.toThrow(layer.id);
+  });
+
+  it('refuses a type change while only a draft holds a value', async () => {
+    const draft = { ...(await loadForm('first')).initialDraft, values: herbValues };
+    await database.write((transaction) => upsertFindDraft(transaction, draft));
+
+    await expect(setTemplateAttributes([{ ...layer, type: 'date' }])).rejects.toThrow(
+      'attributeInUse',
+    );
+  });
+});
+
+describe('own attributes', () => {
+  it('belong to their find alone', async () => {
+    expect(await submitForm('first', withOwnHeight)).toMatchObject({ [ownHeight.id]: 1.5 });
+
+    expect((await loadForm('first')).initialDraft.ownAttributes).toEqual([ownHeight]);
+    expect((await loadForm('second')).initialDraft.ownAttributes).toEqual([]);
+  });
+
+  it('hide an attribute that the template gains under the same key', async () => {
+    await submitForm('first', withOwnHeight);
+    await setTemplateAttributes([buildAttribute({ key: 'height' })]);
+
+    const { templateAttributes, initialDraft } = await loadForm('first');
+
+    expect(listFormAttributes(templateAttributes, initialDraft.ownAttributes)).toEqual([ownHeight]);
+  });
+
+  it('are removed together with their value', async () => {
+    await submitForm('first', withOwnHeight);
+    const { initialDraft } = await loadForm('first');
+
+    const changes = editOwnAttribute(initialDraft, { action: 'delete', attributeId: ownHeight.id });
+
+    expect(await submitForm('first', changes)).toEqual(herbValues);
+    expect(await listFindAttributes(database, 'first')).toEqual([]);
+  });
+});
+
+describe('locks', () => {
+  beforeEach(() => submitForm('first', lockedHerb));
+
+  it('fill the next form', async () => {
+    expect((await loadForm('second')).initialDraft).toMatchObject(lockedHerb);
+  });
+
+  it('do not fill the form of an absence', async () => {
+    expect((await loadForm('second', 0)).initialDraft.values).toEqual({});
+  });
+
+  it('follow a changed value', async () => {
+    await submitForm('second', { values: { [layer.id]: 'tree' } });
+
+    expect(await getLockedValues(database, EXCURSION_ID)).toEqual({ [layer.id]: 'tree' });
+  });
+
+  it('are released by saving with the lock open', async () => {
+    await submitForm('second', { lockStates: { [layer.id]: false } });
+
+    expect(await getLockedValues(database, EXCURSION_ID)).toEqual({});
+  });
+
+  it('are independent of an edited find that has another value', async () => {
+    await saveFind(database, buildFind({ id: 'old', values: { [layer.id]: 'tree' } }));
+
+    expect(await submitForm('old', { notes: 'Checked' })).toEqual({ [layer.id]: 'tree' });
+    expect(await getLockedValues(database, EXCURSION_ID)).toEqual(herbValues);
+  });
+
+  it('fill a required attribute in quick entry', async () => {
+    await saveQuickFind(database, buildFind({ id: 'quick' }));
+
+    expect((await getFind(database, 'quick'))?.values).toEqual(herbValues);
+  });
+
+  it('stop quick entry once their option is removed', async () => {
+    await setTemplateAttributes([{ ...layer, options: ['tree'] }]);
+
+    expect(await saveQuickFind(database, buildFind({ id: 'quick' }))).toBe(false);
+    expect(await getFind(database, 'quick')).toBeNull();
+  });
+});
