@@ -3,6 +3,7 @@ import { splitAuthorCitation } from './authorCitation';
 describe('splitAuthorCitation', () => {
   it.each([
     ['Bellis perennis L.', 'Bellis perennis', 'L.'],
+    ['Aeshna Fabricius, 1775', 'Aeshna', 'Fabricius, 1775'],
     ['Carex rostrata Stokes', 'Carex rostrata', 'Stokes'],
     ['Aeshna cyanea (O. F. Müller, 1764)', 'Aeshna cyanea', '(O. F. Müller, 1764)'],
     ['Orthodontium lineare Schwägr.', 'Orthodontium lineare', 'Schwägr.'],
@@ -32,6 +33,9 @@ describe('splitAuthorCitation', () => {
   });
 
   it('removes the known author from a genus', () => {
-    expect(splitAuthorCitation('Bellis L.', 'L.')).toEqual({ name: 'Bellis', author: 'L.' });
+    expect(splitAuthorCitation('Coronopus Zinn', 'Zinn')).toEqual({
+      name: 'Coronopus',
+      author: 'Zinn',
+    });
   });
 });

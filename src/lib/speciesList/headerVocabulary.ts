@@ -4,7 +4,7 @@
  */
 const HEADER_PATTERNS = [
   ['unrelated', /(?<!val)id$|(key|code|nr|nummer|status)$|accordingto|publishedin|parent|child/],
-  ['unrelated', /(accepted|valid|g(u|ue)ltig|akzeptiert).*auth?or|^synonyme?s?$|basionym/],
+  ['unrelated', /(accepted|valid|g(u|ue)ltig|akzeptiert).*auth?or|^synonym[es]$|basionym/],
   [
     'author',
     /^(scientific|taxon|species|art)?(name|namens)?(auth?or(s|en|ship|ity)?|erstbeschreiber)(name|zitat|citation|(and)?year|(und)?jahr)?$/,
@@ -29,13 +29,16 @@ const HEADER_PATTERNS = [
     /^(art|species|taxon|(art|species|taxon)?name)(common|deutsch|dt|de|german|englisc?h|engl?|en|dutch|french)$/,
   ],
   ['verbatimName', /name(aspublished|original|alt|old)$|^(verbatim|original|alter|old)\w*name/],
-  ['scientificName', /scientific|^sciname|wiss(ensch|name|art|$)|latein|^latin|latin$/],
-  ['scientificName', /^lat(art)?name|^(art|name|artname)lat$|^(botani|zoologi)\w*name$/],
+  ['verbatimName', /^synonym$/],
+  [
+    'scientificName',
+    /^(full|art|species|taxon)?(name)?(sci(entific)?|wiss(enschaftl(iche?r?)?)?|lat(in|ein(ische?r?)?)?|(botani|zoologi)(cal|scher))(art|species|taxon)?(names?|bezeichnung)?$/,
+  ],
   ['scientificName', /^(taxon|canonical|fulltaxon)name|^binom(en|ial)/],
   // Such a column can also hold vernacular names or epithets; its cells decide.
   ['species', /^(art|arten|species|spezies|taxon|taxa|sippe)$|^(art|arten|species|sippen)name/],
   ['species', /^(pflanzen|tier|vogel|baum|pilz|fisch)art(en)?$/],
-  ['name', /^(full)?names?$/],
+  ['name', /^(full)?names?$|scientific|wissensch|latein|latinname/],
 ] as const;
 
 export type HeaderKind = (typeof HEADER_PATTERNS)[number][0] | 'unknown';

@@ -33,12 +33,30 @@ describe('the suggested mapping', () => {
     ['an epithet', 'Genus;Species;Species name', 'Rana;arvalis;Rana arvalis', 2],
     ['a verbatim name', 'NameAsPublished;Taxon', 'Parus ater;Periparus ater', 1],
     ['names with authors', 'Taxon;Species', 'Aeshna mixta Latreille;Aeshna mixta', 1],
-    ['German names', 'Art;Bezeichnung', 'Amsel;Turdus merula', 1],
-    ['English names', 'Species;Label', 'Blue tit;Cyanistes caeruleus', 1],
     ['host plants', 'Host;Scientific name', 'Urtica dioica;Aglais', 1],
     ['flags', 'Accepted;Taxon', 'TRUE;Poa annua', 1],
   ])('ignores a column of %s', (_, header, row, scientificName) => {
     expect(suggestFormatOfLines(header, row).mapping).toEqual({ scientificName });
+  });
+
+  it.each([
+    ['Art;Bezeichnung', 'Amsel;Turdus merula'],
+    ['Species;Scientific name', 'Blue tit;Cyanistes caeruleus'],
+  ])('reads the first column of %s as the vernacular name', (header, row) => {
+    expect(suggestFormatOfLines(header, row).mapping).toEqual({ vernacular: 0, scientificName: 1 });
+  });
+
+  it.each([
+    ['in every row', 'Parus ater', { scientificName: 0, acceptedName: 1 }],
+    ['in some rows', '', { scientificName: 1 }],
+  ])('loses no row of a list with a synonym %s', (_, synonym, expected) => {
+    const lines = [
+      'Synonym;Valid name',
+      'Vanessa urticae;Aglais urticae',
+      `${synonym};Periparus ater`,
+    ];
+
+    expect(suggestFormatOfLines(...lines).mapping).toEqual(expected);
   });
 
   it('joins a genus column and an epithet column', () => {
@@ -65,6 +83,8 @@ describe('the suggested delimiter and header row', () => {
     ['a comma in every row', ['Art;Autor, Jahr', 'Pica pica;Linnaeus, 1758'], ';', 1],
     ['a sep= line', ['sep=:', 'Art:Autor', 'Poa annua:L.'], ':', 2],
     ['title rows', ['Species list, May', '', 'Art;Anzahl', 'Poa annua L.;2'], ';', 3],
+    ['a title like a header', ['Wissenschaftliche Artenliste', 'Art', 'Poa annua'], '\t', 2],
+    ['a repeated header', ['Art;Autor', 'Poa annua;L.', 'Art;Autor', 'Pica pica;L.'], ';', 1],
     ['metadata rows', ['Name;Anna Berg', 'Autor;LfU', 'Art;Anzahl', 'Poa annua;2'], ';', 3],
     ['group headers', ['Taxon;', 'Art;Autor', 'Poa annua;L.'], ';', 2],
     ['ranks that resemble headers', ['Name;Level', 'Poa;genus', 'Poa annua;species'], ';', 1],

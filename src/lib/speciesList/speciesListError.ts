@@ -5,7 +5,8 @@ export const MAX_ROW_COUNT = 500_000;
 export const MAX_FILE_SIZE_MB = 200;
 export const MAX_ROW_SIZE_KB = 64;
 
-export type RowErrorCode = 'undecodableCharacter' | 'unclosedQuote' | 'rowTooLong';
+export type RowErrorCode =
+  'undecodableCharacter' | 'unclosedQuote' | 'unquotedDelimiter' | 'rowTooLong';
 
 type FileErrorCode = 'fileTooLarge' | 'workbook' | 'noNameColumn' | 'noNames' | 'tooManyRows';
 

@@ -31,14 +31,22 @@ function getNameCell(cells: readonly string[], { scientificName }: ColumnMapping
   return scientificName === undefined ? '' : (cells[scientificName] ?? '');
 }
 
+/** Lists the rows that have a known header above the scientific name, each header text once. */
+function listHeaderCandidates(table: CellTable): HeaderSuggestion[] {
+  const candidatesByText = new Map<string, HeaderSuggestion>();
+  table.slice(0, MAX_HEADER_ROW_NUMBER).forEach((cells, index) => {
+    const rowText = cells.join('');
+    if (candidatesByText.has(rowText) || !cells.some(isKnownHeader)) return;
+    const candidate = evaluateHeaderRow(table, index + 1);
+    if (isKnownHeader(getNameCell(cells, candidate.mapping)))
+      candidatesByText.set(rowText, candidate);
+  });
+  return [...candidatesByText.values()];
+}
+
 /** Prefers a row with a known header for the name; otherwise takes the row above the first name. */
 export function suggestHeaderRow(table: CellTable): HeaderSuggestion {
-  const candidates = table.slice(0, MAX_HEADER_ROW_NUMBER).flatMap((cells, index) => {
-    if (!cells.some(isKnownHeader)) return [];
-    const suggestion = evaluateHeaderRow(table, index + 1);
-    return isKnownHeader(getNameCell(cells, suggestion.mapping)) ? [suggestion] : [];
-  });
-  const bestCandidate = findBestCandidate(candidates);
+  const bestCandidate = findBestCandidate(listHeaderCandidates(table));
   if (bestCandidate) return bestCandidate;
 
   const { mapping } = evaluateHeaderRow(table, 0);

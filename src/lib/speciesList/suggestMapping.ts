@@ -1,11 +1,14 @@
 import { appendEpithet, replaceUnderscores } from './cellText';
 import { classifyHeader, type HeaderKind } from './headerVocabulary';
-import { matchesMostValues, scoreNameColumn } from './nameColumnScore';
-import type { ColumnMapping } from './speciesRecord';
+import { hasMostlyLatinNames, matchesMostValues, scoreNameColumn } from './nameColumnScore';
+import type { ColumnMapping, MappedField } from './speciesRecord';
 
 const NUMBER_OR_FLAG_PATTERN = /^([\d.,+-]+|true|false|yes|no|wahr|falsch|ja|nein|[xyjn])$/i;
 const EPITHET_PATTERN = /^(× ?)?[a-z]/;
+const CAPITALIZED_WORD_PATTERN = /^\p{Lu}\p{Ll}[^_]*$/u;
 const SINGLE_WORD_PATTERN = /^[^ _]+$/;
+/** Keeps a column without values as the last resort, for a file whose first rows are empty. */
+const MIN_FILL_RATIO = 0.01;
 const HEADER_FIELDS = [
   'author',
   'rank',
@@ -25,6 +28,8 @@ interface Column {
   cells: string[];
   /** The non-empty cells. */
   values: string[];
+  /** The share of non-empty rows in which this column has a value. */
+  fillRatio: number;
 }
 
 export interface MappingSuggestion {
@@ -48,16 +53,23 @@ export function findBestCandidate<Candidate extends { score: number }>(
 }
 
 function listTextColumns(headers: readonly string[], dataRows: CellTable): Column[] {
+  const filledRowCount = Math.max(1, dataRows.filter((row) => row.some(Boolean)).length);
   return Array.from({ length: getColumnCount([headers, ...dataRows]) }, (_, index) => {
     const cells = dataRows.map((row) => row[index] ?? '');
     const headerKind = classifyHeader(headers[index] ?? '');
-    return { index, headerKind, cells, values: cells.filter(Boolean) };
+    const values = cells.filter(Boolean);
+    const fillRatio = Math.max(MIN_FILL_RATIO, values.length / filledRowCount);
+    return { index, headerKind, cells, values, fillRatio };
   }).filter((column) => !matchesMostValues(column.values, NUMBER_OR_FLAG_PATTERN));
+}
+
+function hasGenusColumn(columns: readonly Column[]): boolean {
+  return columns.some((column) => column.headerKind === 'genus');
 }
 
 /** Beside a genus column, a column headed "Species" or "Art" often holds only the epithet. */
 function findEpithetColumn(columns: readonly Column[]): Column | undefined {
-  const hasGenus = columns.some((column) => column.headerKind === 'genus');
+  const hasGenus = hasGenusColumn(columns);
   return columns.find(
     ({ headerKind, values }) =>
       headerKind === 'epithet' ||
@@ -74,8 +86,31 @@ function suggestNameColumn(column: Column, epithetColumn: Column | undefined): M
     .filter(Boolean);
   return {
     mapping: { scientificName: column.index, epithet: epithets?.index },
-    score: scoreNameColumn(column.headerKind, names),
+    score: column.fillRatio * scoreNameColumn(column.headerKind, names),
   };
+}
+
+/**
+ * Beside the scientific name, a column headed "Species" or "Art" often holds the vernacular name,
+ * unless a genus column shows that it is part of the classification.
+ */
+function findUnlabelledVernacular(columns: readonly Column[]): Column | undefined {
+  if (hasGenusColumn(columns)) return undefined;
+  return columns.find(
+    ({ headerKind, values }) =>
+      (headerKind === 'species' || headerKind === 'name') &&
+      matchesMostValues(values, CAPITALIZED_WORD_PATTERN) &&
+      !hasMostlyLatinNames(values),
+  );
+}
+
+/** Returns the fullest of the `columns` whose header names `field`. */
+function findFieldColumn(columns: readonly Column[], field: MappedField): Column | undefined {
+  const candidates = columns
+    .filter((column) => column.headerKind === field)
+    .map((column) => ({ ...column, score: column.fillRatio }));
+  const fallback = field === 'vernacular' ? findUnlabelledVernacular(columns) : undefined;
+  return findBestCandidate(candidates) ?? fallback;
 }
 
 /** Maps fields to columns by their `headers` and by the values in `dataRows`. */
@@ -89,7 +124,7 @@ export function suggestMapping(headers: readonly string[], dataRows: CellTable):
   );
   const otherColumns = columns.filter((column) => column.index !== name?.mapping.scientificName);
   const otherEntries = HEADER_FIELDS.flatMap((field) => {
-    const column = otherColumns.find(({ headerKind }) => headerKind === field);
+    const column = findFieldColumn(otherColumns, field);
     return column ? [[field, column.index] as const] : [];
   });
   return {
