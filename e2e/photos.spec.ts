@@ -1,5 +1,5 @@
 import { buildExcursion, buildFind, buildPhoto, DEFAULT_TIME_MS } from '../dev/records/builders';
-import { deleteStoredFile, openPhotosTab } from './pages/photos';
+import { deleteStoredFile, openPhotosTab, pinchOutwards } from './pages/photos';
 import { expect, test } from './support/fixtures';
 
 const finds = ['Cypripedium calceolus', 'Gonepteryx rhamni', 'Lanius collurio'].map(
@@ -74,6 +74,17 @@ test('a zoomed photo pans instead of paging', async ({ app }) => {
 
   await expect.poll(async () => (await getPageBox())?.x).toBeLessThan(-490);
   await expect(app.getText('2 / 3')).toBeVisible();
+});
+
+test('a pinch zooms the photo', async ({ app }) => {
+  await openPhotosTab(app);
+  await app.pressButton('Photo, 15 May 2027, 09:01');
+  const currentPage = app.getByTestId('currentPage');
+  await currentPage.waitFor();
+
+  await pinchOutwards(app);
+
+  await expect.poll(async () => (await currentPage.boundingBox())?.width).toBeGreaterThan(600);
 });
 
 test('the viewer deletes photos with their files, and closes after the last', async ({ app }) => {

@@ -41,6 +41,8 @@ export function PhotoImage({ photo, isFullSize = false }: PhotoImageProps): Reac
       recyclingKey={photo.id}
       contentFit={isFullSize ? 'contain' : 'cover'}
       allowDownscaling={!isFullSize}
+      // iOS would otherwise decode and cache 12 MB of pixels for each thumbnail.
+      enforceEarlyResizing={!isFullSize}
       // The default disk cache would keep a copy of a photo after its deletion.
       cachePolicy="memory"
       style={StyleSheet.absoluteFill}

@@ -44,6 +44,7 @@ export function PhotoJobTile({ job }: { job: PhotoJob }): ReactElement {
       <Image
         source={{ uri: job.captureUri ?? files.getStorageUri(job.photo.fileUri) }}
         cachePolicy="none"
+        enforceEarlyResizing
         style={StyleSheet.absoluteFill}
       />
       <View className="absolute inset-0 bg-scrim" />

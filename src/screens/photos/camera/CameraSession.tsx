@@ -27,7 +27,7 @@ export function CameraSession({ scope, onError }: CameraSessionProps): ReactElem
   const { t } = useTranslation();
   const { Viewfinder } = useServices().camera;
   const viewfinderRef = useRef<ViewfinderHandle>(null);
-  const { takePhoto, isCapturing, captureError } = useCapture(scope, viewfinderRef);
+  const { takePhoto, isCapturing, captureCount, captureError } = useCapture(scope, viewfinderRef);
   const [flashMode, setFlashMode] = useState<FlashMode>('off');
   const [isReady, setIsReady] = useState(false);
   const isFocused = useIsFocused();
@@ -35,6 +35,7 @@ export function CameraSession({ scope, onError }: CameraSessionProps): ReactElem
   // The viewfinder unmounts behind another screen, and has to start again afterwards.
   if (!isFocused && isReady) setIsReady(false);
 
+  const title = captureCount > 0 ? t('counts.photos', { count: captureCount }) : t('camera.title');
   const flashLabel = t(`camera.flashModes.${flashMode}`);
   const flashChip = (
     <Chip
@@ -47,7 +48,7 @@ export function CameraSession({ scope, onError }: CameraSessionProps): ReactElem
   );
   return (
     <>
-      <MediaHeader title={t('camera.title')} action={flashChip} />
+      <MediaHeader title={title} action={flashChip} />
       {captureError === null ? <LowStorageNotice /> : <ErrorNotice error={captureError} />}
       <View className="flex-1 justify-center">
         <ZoomArea>

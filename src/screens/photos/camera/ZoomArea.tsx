@@ -24,7 +24,7 @@ export function ZoomArea({ children }: { children: (zoom: number) => ReactNode }
           {children(zoom)}
         </View>
       </GestureDetector>
-      <View className="mb-3 flex-row items-center rounded-full bg-mediaScrim">
+      <View className="mb-3 flex-row items-center rounded-full bg-media">
         <IconButton
           variant="plain"
           color="onFill"

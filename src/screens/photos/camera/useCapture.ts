@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import type { RefObject } from 'react';
+import { type RefObject, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { playSaveHaptic, useFeedback } from '~/hooks/useFeedback';
 import { useLocationWatch } from '~/hooks/useLocation';
@@ -14,6 +14,8 @@ interface Capture {
   /** Takes a photo and hands it to a background job. Does nothing while `isCapturing`. */
   takePhoto(): void;
   isCapturing: boolean;
+  /** The number of photos taken since the camera opened. */
+  captureCount: number;
   /** Why the camera delivered no image the last time, or null. */
   captureError: unknown;
 }
@@ -27,6 +29,7 @@ export function useCapture(
   const { location, photoJobs } = useStores();
   const { showToast } = useFeedback();
   const { submitTask, isSubmitting, error } = useSubmit();
+  const [captureCount, setCaptureCount] = useState(0);
   useLocationWatch(true);
   // Unmounting the viewfinder would abort the capture.
   usePreventRemove(isSubmitting, () => undefined);
@@ -41,12 +44,14 @@ export function useCapture(
     const photo = createPendingPhoto(scope, location.getState().fix, Date.now());
     const captureUri = await viewfinderRef.current.captureImage();
     playSaveHaptic();
+    setCaptureCount((count) => count + 1);
     photoJobs.getState().addJob(storage, photo, captureUri).catch(reportJobFailure);
   }
 
   return {
     takePhoto: () => void submitTask(capturePhoto),
     isCapturing: isSubmitting,
+    captureCount,
     captureError: error,
   };
 }

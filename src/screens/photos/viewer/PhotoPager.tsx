@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { PhotoImage } from '~/components/photos/PhotoImage';
+import { getPhoto } from '~/db/photos';
+import { useQuery } from '~/hooks/useQuery';
 import { NO_ZOOM, type Zoom } from '~/lib/photos/pagerGeometry';
 import type { Size } from '~/lib/photos/photoSize';
 import { usePagerGestures } from './usePagerGestures';
@@ -17,12 +19,13 @@ interface PhotoPageProps extends Page {
 }
 
 function PhotoPage({
-  photo,
+  photoId,
   pageNumber,
   width,
   scrollPosition,
   zoom,
 }: PhotoPageProps): ReactElement {
+  const photo = useQuery(getPhoto, photoId).data;
   const animatedStyle = useAnimatedStyle(() => {
     const { scale, x, y } = zoom?.get() ?? NO_ZOOM;
     const translateX = (pageNumber - scrollPosition.get()) * width + x;
@@ -33,7 +36,7 @@ function PhotoPage({
       testID={zoom ? 'currentPage' : undefined}
       style={[StyleSheet.absoluteFill, { pointerEvents: 'none' }, animatedStyle]}
     >
-      <PhotoImage photo={photo} isFullSize />
+      {photo && <PhotoImage photo={photo} isFullSize />}
     </Animated.View>
   );
 }
@@ -48,8 +51,10 @@ export function PhotoPager({ slideshow, onTap }: PhotoPagerProps): ReactElement 
   const { t } = useTranslation();
   const { currentPage, pages, index, photoCount } = slideshow;
   const [viewport, setViewport] = useState<Size>({ width: 0, height: 0 });
+  const photoSize = useQuery(getPhoto, currentPage.photoId).data ?? viewport;
   const { gesture, scrollPosition, zoom, toggleZoom } = usePagerGestures({
     ...currentPage,
+    photoSize,
     viewport,
     canSwipe: photoCount > 1,
     onStep: slideshow.stepPage,

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { IconButton } from '~/components/ui/IconButton';
 import { useFeedback } from '~/hooks/useFeedback';
 import { useRecordStorage } from '~/hooks/useRecordStorage';
-import type { Photo } from '~/lib/entities';
 import { deletePhoto } from '~/operations/photos';
 import { MediaFooter, MediaHeader } from '../MediaScreen';
 import { PhotoCaption } from './PhotoCaption';
@@ -42,23 +41,23 @@ function PlaybackControls({ slideshow }: { slideshow: Slideshow }): ReactElement
 }
 
 interface PhotoViewerProps {
-  photos: Photo[];
+  photoIds: string[];
   initialPhotoId: string | undefined;
-  /** Whether the viewer covers the form of the find that `photos` belong to. */
+  /** Whether the viewer covers the form of the find that the photos belong to. */
   isFindFormOpen: boolean;
 }
 
 export function PhotoViewer({
-  photos,
+  photoIds,
   initialPhotoId,
   isFindFormOpen,
 }: PhotoViewerProps): ReactElement {
   const { t } = useTranslation();
   const storage = useRecordStorage();
   const { confirmAction, runWithRetry } = useFeedback();
-  const slideshow = useSlideshow(photos, initialPhotoId);
+  const slideshow = useSlideshow(photoIds, initialPhotoId);
   const [areControlsVisible, setAreControlsVisible] = useState(true);
-  const { photo } = slideshow.currentPage;
+  const { photoId } = slideshow.currentPage;
 
   async function confirmDeletion(): Promise<void> {
     slideshow.setIsPlaying(false);
@@ -68,7 +67,7 @@ export function PhotoViewer({
       confirmLabel: t('photos.delete'),
       isDestructive: true,
     });
-    if (isConfirmed) await runWithRetry(() => deletePhoto(storage, photo.id));
+    if (isConfirmed) await runWithRetry(() => deletePhoto(storage, photoId));
   }
 
   const deleteButton = (
@@ -80,14 +79,14 @@ export function PhotoViewer({
       onPress={confirmDeletion}
     />
   );
-  const counter = t('photos.counter', { number: slideshow.index + 1, total: photos.length });
+  const counter = t('photos.counter', { number: slideshow.index + 1, total: photoIds.length });
   return (
     <>
       <PhotoPager slideshow={slideshow} onTap={() => setAreControlsVisible(!areControlsVisible)} />
       {areControlsVisible && <MediaHeader title={counter} action={deleteButton} />}
       <MediaFooter>
-        <PhotoCaption photo={photo} isFindFormOpen={isFindFormOpen} />
-        {areControlsVisible && photos.length > 1 && <PlaybackControls slideshow={slideshow} />}
+        <PhotoCaption photoId={photoId} isFindFormOpen={isFindFormOpen} />
+        {areControlsVisible && photoIds.length > 1 && <PlaybackControls slideshow={slideshow} />}
       </MediaFooter>
     </>
   );

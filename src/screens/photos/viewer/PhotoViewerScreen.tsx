@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryView } from '~/components/ui/QueryView';
-import { listPhotos } from '~/db/photos';
+import { listPhotoIds } from '~/db/photos';
 import { useQuery } from '~/hooks/useQuery';
 import type { RootScreenProps } from '~/navigation/types';
 import { MediaHeader, MediaScreen } from '../MediaScreen';
@@ -13,7 +13,7 @@ export function PhotoViewerScreen({
 }: RootScreenProps<'PhotoViewer'>): ReactElement {
   const { t } = useTranslation();
   const { scope, order, photoId } = route.params;
-  const query = useQuery(listPhotos, scope, order);
+  const query = useQuery(listPhotoIds, scope, order);
   const isEmpty = query.data?.length === 0;
 
   useEffect(() => {
@@ -31,7 +31,7 @@ export function PhotoViewerScreen({
   return (
     <MediaScreen>
       <PhotoViewer
-        photos={query.data}
+        photoIds={query.data}
         initialPhotoId={photoId}
         isFindFormOpen={scope.findId !== null}
       />

@@ -8,7 +8,6 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { Photo } from '~/lib/entities';
 import {
   constrainZoom,
   getSwipeStep,
@@ -17,13 +16,13 @@ import {
   type Zoom,
 } from '~/lib/photos/pagerGeometry';
 import type { Size } from '~/lib/photos/photoSize';
+import type { Page } from './useSlideshow';
 
 const TIMING = { duration: 250, easing: Easing.out(Easing.cubic) };
 const DOUBLE_TAP_SCALE = 3;
 
-interface PagerGestureOptions {
-  photo: Photo;
-  pageNumber: number;
+interface PagerGestureOptions extends Page {
+  photoSize: Size;
   viewport: Size;
   canSwipe: boolean;
   onStep: (step: number) => void;
@@ -41,14 +40,22 @@ interface PagerGestures {
   toggleZoom(x: number, y: number): void;
 }
 
-export function usePagerGestures(options: PagerGestureOptions): PagerGestures {
-  const { photo, pageNumber, viewport, canSwipe, onStep, onTap, onInteractionChange } = options;
+export function usePagerGestures({
+  photoId,
+  pageNumber,
+  photoSize,
+  viewport,
+  canSwipe,
+  onStep,
+  onTap,
+  onInteractionChange,
+}: PagerGestureOptions): PagerGestures {
   const scrollPosition = useSharedValue(pageNumber);
   const zoom = useSharedValue(NO_ZOOM);
   const isDragging = useSharedValue(false);
 
   useEffect(() => scrollPosition.set(withTiming(pageNumber, TIMING)), [scrollPosition, pageNumber]);
-  useEffect(() => zoom.set(NO_ZOOM), [zoom, photo.id]);
+  useEffect(() => zoom.set(NO_ZOOM), [zoom, photoId]);
   useAnimatedReaction(
     () => isDragging.get() || zoom.get().scale > 1,
     (isInteracting, wasInteracting) => {
@@ -59,7 +66,7 @@ export function usePagerGestures(options: PagerGestureOptions): PagerGestures {
   function getScaledZoom(factor: number, x: number, y: number): Zoom {
     'worklet';
     const focus = { x: x - viewport.width / 2, y: y - viewport.height / 2 };
-    return constrainZoom(scaleZoom(zoom.get(), factor, focus), photo, viewport);
+    return constrainZoom(scaleZoom(zoom.get(), factor, focus), photoSize, viewport);
   }
 
   function toggleZoom(x: number, y: number): void {
@@ -77,7 +84,7 @@ export function usePagerGestures(options: PagerGestureOptions): PagerGestures {
     .onChange(({ changeX, changeY, translationX }) => {
       const { scale, x, y } = zoom.get();
       if (scale > 1) {
-        zoom.set(constrainZoom({ scale, x: x + changeX, y: y + changeY }, photo, viewport));
+        zoom.set(constrainZoom({ scale, x: x + changeX, y: y + changeY }, photoSize, viewport));
       } else if (canSwipe) {
         scrollPosition.set(pageNumber - translationX / viewport.width);
       }

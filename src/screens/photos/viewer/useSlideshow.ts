@@ -2,7 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useIsForeground } from '~/hooks/useIsForeground';
 import { useScreenAwake } from '~/hooks/useScreenAwake';
-import type { Photo } from '~/lib/entities';
 import { wrapIndex } from '~/lib/photos/pagerGeometry';
 
 const SLIDE_DURATION_MS = 4_000;
@@ -10,7 +9,7 @@ const SLIDE_DURATION_MS = 4_000;
 export interface Page {
   /** Counts the steps from the first photo shown. Unlike an index, it never wraps around. */
   pageNumber: number;
-  photo: Photo;
+  photoId: string;
 }
 
 export interface Slideshow {
@@ -26,12 +25,9 @@ export interface Slideshow {
   setIsInteracting(isInteracting: boolean): void;
 }
 
-/**
- * Shows the photo with `initialPhotoId`, or else plays from the first. `photos` must not be empty.
- */
-export function useSlideshow(photos: Photo[], initialPhotoId: string | undefined): Slideshow {
-  const findIndex = (id: string | undefined): number =>
-    photos.findIndex((photo) => photo.id === id);
+/** Shows `initialPhotoId`, or else plays from the first photo. `photoIds` must not be empty. */
+export function useSlideshow(photoIds: string[], initialPhotoId: string | undefined): Slideshow {
+  const findIndex = (photoId?: string): number => photoIds.findIndex((id) => id === photoId);
   const [selection, setSelection] = useState(() => ({
     pageNumber: 0,
     photoId: initialPhotoId,
@@ -44,20 +40,20 @@ export function useSlideshow(photos: Photo[], initialPhotoId: string | undefined
 
   // The ID keeps the photo on screen when a job adds another; the index applies after a deletion.
   const foundIndex = findIndex(selection.photoId);
-  const index = foundIndex >= 0 ? foundIndex : Math.min(selection.index, photos.length - 1);
+  const index = foundIndex >= 0 ? foundIndex : Math.min(selection.index, photoIds.length - 1);
 
   function getPage(step: number): Page {
-    const photo = photos[wrapIndex(index + step, photos.length)];
-    if (!photo) throw new RangeError('photos must not be empty');
-    return { pageNumber: selection.pageNumber + step, photo };
+    const photoId = photoIds[wrapIndex(index + step, photoIds.length)];
+    if (!photoId) throw new RangeError('photoIds must not be empty');
+    return { pageNumber: selection.pageNumber + step, photoId };
   }
 
   function stepPage(step: number): void {
-    const { pageNumber, photo } = getPage(step);
-    setSelection({ pageNumber, photoId: photo.id, index: photos.indexOf(photo) });
+    const page = getPage(step);
+    setSelection({ ...page, index: findIndex(page.photoId) });
   }
 
-  const isRunning = isPlaying && photos.length > 1 && isFocused && isForeground;
+  const isRunning = isPlaying && photoIds.length > 1 && isFocused && isForeground;
   const advancePage = useEffectEvent(() => stepPage(1));
   useScreenAwake(isRunning);
   useEffect(() => {
@@ -69,9 +65,9 @@ export function useSlideshow(photos: Photo[], initialPhotoId: string | undefined
   const currentPage = getPage(0);
   return {
     index,
-    photoCount: photos.length,
+    photoCount: photoIds.length,
     currentPage,
-    pages: photos.length > 1 ? [getPage(-1), currentPage, getPage(1)] : [currentPage],
+    pages: photoIds.length > 1 ? [getPage(-1), currentPage, getPage(1)] : [currentPage],
     isPlaying,
     stepPage,
     setIsPlaying,
