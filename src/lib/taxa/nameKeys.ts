@@ -20,8 +20,11 @@ const RANK_ABBREVIATIONS = new Map([
   ['aggr', 'agg'],
 ]);
 
-/** Matches `s. l.` (sensu lato) at the end of a name: the whole species, like the bare name. */
-export const BROAD_SENSE_PATTERN = /\s+(s\.\s?l(at)?\.?|sensu lato)$/i;
+/** Matches `s. l.` (in the broad sense) or `s. str.` (in the strict sense) at the end of a name. */
+export const SENSE_QUALIFIER_PATTERN = /\s(s\.\s?(l|lat|str)\.?|sensu (lato|stricto))$/i;
+
+/** Matches the subgenus in `Carabus (Tachypus) auratus`. */
+const SUBGENUS_PATTERN = /^(\S+) \([A-Z][a-z]+\)(?= [a-z])/;
 
 /** Splits `text` into lowercase words without accents, apostrophes or punctuation. */
 export function splitWords(text: string): string[] {
@@ -36,17 +39,22 @@ export function splitWords(text: string): string[] {
     .filter(Boolean);
 }
 
-/** Drops hybrid signs and `subsp.` from `words`, and unifies the other rank abbreviations. */
+/**
+ * Drops hybrid signs and `subsp.` from `words`, and unifies the other rank abbreviations.
+ * A final `x` stays, because it can start an epithet: `Lonicera x`.
+ */
 export function normalizeNameWords(words: readonly string[]): string[] {
   return words
-    .filter((word) => !OMITTED_WORDS.has(word))
+    .filter(
+      (word, index) => !OMITTED_WORDS.has(word) || (word === 'x' && index === words.length - 1),
+    )
     .map((word, index) => (index < 2 ? word : (RANK_ABBREVIATIONS.get(word) ?? word)));
 }
 
 /** Returns the key that all spellings of `scientificName` share, such as `mentha piperita`. */
 export function getNameKey(scientificName: string): string {
-  const name = scientificName.replace(BROAD_SENSE_PATTERN, '').replaceAll('-', '');
-  return normalizeNameWords(splitWords(name)).join(' ');
+  const name = scientificName.replace(SENSE_QUALIFIER_PATTERN, '').replace(SUBGENUS_PATTERN, '$1');
+  return normalizeNameWords(splitWords(name.replaceAll('-', ''))).join(' ');
 }
 
 /**

@@ -9,9 +9,9 @@ export const TERM_KINDS = {
   epithet: 1,
   /** All words joined, then each later word: `rotbuche buche`. */
   vernacularName: 2,
-  /** The same, starting at a later word: `buche`. */
+  /** The same from a later word on, then the earlier words: `buche rot`. */
   vernacularWord: 3,
-  /** A suffix of a German word, so that `meise` finds Kohlmeise: `uche`. */
+  /** The end of a German word, then the rest of the name: `meise kohl` for Kohlmeise. */
   vernacularSuffix: 4,
 } as const;
 
@@ -26,18 +26,23 @@ export const GENUS_PREFIX_LENGTH = 3;
 export const MIN_SUFFIX_LENGTH = 4;
 
 /** Words of a name key that are not epithets. */
-export const RANK_WORDS = new Set(['var', 'subvar', 'f', 'agg', 'sect', 'subg', 'ser', 's', 'str']);
+const RANK_WORDS = new Set(['var', 'subvar', 'f', 'agg', 'sect', 'subg', 'ser', 's', 'str']);
 
 /** The priority of a species or higher taxon. An infraspecific name has the next number. */
 export const PRIORITIES = {
-  germanVernacular: 0,
+  /** Has a German name, or an English name and an entry in a German list. */
+  localVernacular: 0,
   englishVernacular: 2,
+  /** Accepted in a German or an imported list. */
   listedName: 4,
+  /** A synonym in such a list, or of a taxon that has a vernacular name. */
   notableSynonym: 6,
   base: 8,
 } as const;
 
-export const ALL_PRIORITIES = Object.values(PRIORITIES).flatMap((value) => [value, value + 1]);
+export const SPECIES_PRIORITIES: readonly number[] = Object.values(PRIORITIES);
+export const INFRASPECIFIC_PRIORITIES = SPECIES_PRIORITIES.map((priority) => priority + 1);
+export const ALL_PRIORITIES = [...SPECIES_PRIORITIES, ...INFRASPECIFIC_PRIORITIES];
 
 type NamedTaxon = Pick<ChecklistName, 'scientificName' | 'vernacularDe' | 'vernacularEn'>;
 
@@ -51,7 +56,8 @@ export function getBasePriority(nameKey: string): number {
 }
 
 function getSpeciesPriority(name: ChecklistName, databaseKind: DatabaseKind): number {
-  if (name.vernacularDe) return PRIORITIES.germanVernacular;
+  if (name.vernacularDe) return PRIORITIES.localVernacular;
+  if (name.vernacularEn && databaseKind === 'regional') return PRIORITIES.localVernacular;
   if (name.vernacularEn) return PRIORITIES.englishVernacular;
   if (databaseKind === 'world' && !name.hasAcceptedVernacular) return PRIORITIES.base;
   return name.acceptedName ? PRIORITIES.notableSynonym : PRIORITIES.listedName;
@@ -76,7 +82,11 @@ function listVernacularTerms(vernacularName: string): SearchTerm[] {
   const wordKeys = words.map((word) => getVernacularKey([word]));
   return words.map((_word, index) => ({
     kind: index === 0 ? 'vernacularName' : 'vernacularWord',
-    text: [getVernacularKey(words.slice(index)), ...wordKeys.slice(index + 1)].join(' '),
+    text: [
+      getVernacularKey(words.slice(index)),
+      ...wordKeys.slice(index + 1),
+      ...wordKeys.slice(0, index),
+    ].join(' '),
   }));
 }
 
@@ -96,9 +106,13 @@ export function listSearchTerms(
 /** Lists the suffixes that could be the last part of a compound word in `vernacularDe`. */
 export function listSuffixTerms(vernacularDe: string): SearchTerm[] {
   const terms: SearchTerm[] = [];
-  for (const word of splitWords(vernacularDe)) {
+  const words = splitWords(vernacularDe);
+  for (const word of words) {
+    const otherWords = words.filter((otherWord) => otherWord !== word);
     for (let start = 2; start <= word.length - MIN_SUFFIX_LENGTH; start += 1) {
-      terms.push({ kind: 'vernacularSuffix', text: getVernacularKey([word.slice(start)]) });
+      const remainder = getVernacularKey([...otherWords, word.slice(0, start)]);
+      const text = `${getVernacularKey([word.slice(start)])} ${remainder}`;
+      terms.push({ kind: 'vernacularSuffix', text });
     }
   }
   return terms;

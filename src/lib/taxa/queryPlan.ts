@@ -1,0 +1,106 @@
+import { getNameKey, getVernacularKey, normalizeNameWords, splitWords } from './nameKeys';
+import { GENUS_PREFIX_LENGTH, INFRASPECIFIC_PRIORITIES, MIN_SUFFIX_LENGTH } from './searchTerms';
+import { createExactScan, createPrefixScan, type TermScan, toWordPattern } from './termScan';
+
+/** Codes take equally many letters from genus and epithet: `belper`, `bellpere`. */
+const CODE_LENGTHS = [6, 8];
+const SHORT_CODE_LENGTH = 5;
+const MAX_GENUS_LENGTH = 20;
+
+const UNFINISHED_MARKER_PATTERN = /\s(x|ss|su|sub|subs|s\.?\s?(st?)?)\s*$/i;
+const NAME_BEFORE_AUTHOR_PATTERN = /^\s*(\S+\s.*?)\s+(\(|\p{Lu}|auct)/u;
+
+function planNameScan(words: readonly string[]): TermScan {
+  const [genus = '', epithet = ''] = words;
+  // The longer prefix selects the smaller range of the index.
+  if (words.length === 2 && genus.length <= GENUS_PREFIX_LENGTH && epithet.length > genus.length) {
+    return createPrefixScan('epithet', epithet, [toWordPattern([epithet, genus])]);
+  }
+  const scan = createPrefixScan('scientificName', genus, [toWordPattern(words)]);
+  return words.length > 2 ? { ...scan, priorities: INFRASPECIFIC_PRIORITIES } : scan;
+}
+
+function planCodeScan(code: string, genusLength: number): TermScan {
+  return planNameScan([code.slice(0, genusLength), code.slice(genusLength)]);
+}
+
+function toWeakScan(scan: TermScan): TermScan {
+  return { ...scan, matchType: 'weak' };
+}
+
+function planCodeScans(code: string): TermScan[] {
+  if (CODE_LENGTHS.includes(code.length)) return [planCodeScan(code, code.length / 2)];
+  if (code.length !== SHORT_CODE_LENGTH) return [];
+  return [toWeakScan(planCodeScan(code, GENUS_PREFIX_LENGTH))];
+}
+
+function planScientificScans(key: string): TermScan[] {
+  if (!key) return [];
+  const words = key.split(' ');
+  const exactScan = createExactScan('scientificName', key);
+  if (words.length > 1) return [exactScan, planNameScan(words)];
+  return [exactScan, ...planCodeScans(key), planNameScan(words)];
+}
+
+function planVernacularScans(words: readonly string[]): TermScan[] {
+  const key = getVernacularKey(words);
+  const wordKeys = words.map((word) => getVernacularKey([word]));
+  const [firstKey = ''] = wordKeys;
+  const patterns = [toWordPattern(wordKeys), toWordPattern([key])];
+  const scans = [
+    createPrefixScan('vernacularName', firstKey, patterns),
+    createPrefixScan('vernacularWord', firstKey, patterns),
+    ...(key.length >= MIN_SUFFIX_LENGTH ? [createPrefixScan('vernacularSuffix', key)] : []),
+  ];
+  // `par cae` abbreviates Parus caeruleus far more often than the Paraguay Caiman Lizard.
+  const isAbbreviation =
+    words.length > 1 && words.every((word) => word.length <= GENUS_PREFIX_LENGTH);
+  return [
+    createExactScan('vernacularName', key),
+    ...(isAbbreviation ? scans.map(toWeakScan) : scans),
+  ];
+}
+
+/** Returns `words` as a key in which the word at `index` and the next are one hyphenated word. */
+function joinWordsAt(words: readonly string[], index: number): string {
+  return words.slice(0, index + 1).join(' ') + words.slice(index + 1).join(' ');
+}
+
+/** Lists the usual readings of `text`. Of equally ranked matches, the earlier scan's come first. */
+export function planScans(text: string): TermScan[] {
+  const words = splitWords(text);
+  if (words.length === 0) return [];
+  const nameWords = normalizeNameWords(words);
+  // A hyphen can stand for a space, and a space for the hyphen in an epithet.
+  const keys = new Set([getNameKey(text), nameWords.join(' '), joinWordsAt(nameWords, 1)]);
+  const epithets = [...keys].filter((key) => key && !key.includes(' '));
+  return [
+    ...[...keys].flatMap(planScientificScans),
+    ...planVernacularScans(words),
+    ...epithets.map((epithet) => createPrefixScan('epithet', epithet)),
+  ];
+}
+
+/** Splits `code` at each index, for `belp`, `bperennis` and `bellisperennis`. */
+function planUnevenCodeScans(code: string): TermScan[] {
+  const lastIndex = Math.max(GENUS_PREFIX_LENGTH, code.length - GENUS_PREFIX_LENGTH);
+  const length = Math.min(lastIndex, code.length - 1, MAX_GENUS_LENGTH);
+  return Array.from({ length }, (_value, index) => planCodeScan(code, index + 1));
+}
+
+/** Lists the rarer readings of `text`, which would only be noise beside a match of `planScans`. */
+export function planFallbackScans(text: string): TermScan[] {
+  const words = splitWords(text);
+  const keys = new Set([
+    getNameKey(text.replace(UNFINISHED_MARKER_PATTERN, '')),
+    getNameKey(NAME_BEFORE_AUTHOR_PATTERN.exec(text)?.[1] ?? text),
+    // Reads an umlaut as its plain vowel.
+    getNameKey(text.normalize('NFD').replace(/\p{M}/gu, '')),
+    joinWordsAt(words, 0),
+  ]);
+  keys.delete(getNameKey(text));
+  return [
+    ...[...keys].flatMap(planScientificScans),
+    ...(words.length === 1 ? words.flatMap(planUnevenCodeScans) : []),
+  ];
+}

@@ -1,0 +1,56 @@
+import { ALL_PRIORITIES, type SearchTerm, type TermKind } from './searchTerms';
+
+/**
+ * How a scan reads the query. Of two matches with one priority, the earlier type ranks first.
+ * An `exact` match precedes every priority. A `weak` one precedes only the base priority.
+ */
+export const MATCH_TYPES = ['exact', 'scientific', 'vernacular', 'epithet', 'weak'] as const;
+
+/** A range of the search index, and the conditions that a term in it must meet. */
+export interface TermScan {
+  kind: TermKind;
+  /** Inclusive. */
+  lowerBound: string;
+  /** Exclusive. */
+  upperBound: string;
+  /** Alternatives of letters, digits and spaces, in which `*` matches any text. */
+  patterns: readonly string[];
+  priorities: readonly number[];
+  lengthRange?: readonly [min: number, max: number];
+  matchType: (typeof MATCH_TYPES)[number];
+}
+
+const MAX_CHARACTER = '\u{10FFFF}';
+
+export function isVernacularKind(kind: TermKind): boolean {
+  return kind !== 'scientificName' && kind !== 'epithet';
+}
+
+export function createPrefixScan(kind: TermKind, prefix: string, patterns = ['*']): TermScan {
+  return {
+    kind,
+    lowerBound: prefix,
+    upperBound: prefix + MAX_CHARACTER,
+    patterns,
+    priorities: ALL_PRIORITIES,
+    matchType: isVernacularKind(kind) ? 'vernacular' : 'scientific',
+  };
+}
+
+export function createExactScan(kind: 'scientificName' | 'vernacularName', key: string): TermScan {
+  // A vernacular term can continue with a space, and `!` is the character after the space.
+  const upperBound = key + (kind === 'scientificName' ? ' ' : '!');
+  return { ...createPrefixScan(kind, key), upperBound, matchType: 'exact' };
+}
+
+/** Returns the pattern for words that start with `prefixes`, in that order. */
+export function toWordPattern(prefixes: readonly string[]): string {
+  return `${prefixes.join('* ')}*`;
+}
+
+/** Returns the test of `scan`'s range and patterns for terms that are held in memory. */
+export function createTermMatcher(scan: TermScan): (term: SearchTerm) => boolean {
+  const pattern = new RegExp(`^(${scan.patterns.join('|').replaceAll('*', '.*')})$`);
+  return ({ kind, text }) =>
+    kind === scan.kind && text >= scan.lowerBound && text < scan.upperBound && pattern.test(text);
+}
