@@ -1,9 +1,11 @@
 import { createDatabase } from '~/db/connection';
-import { TAXA_SCHEMA } from '~/db/taxa/schema';
+import { openImportedDatabase, TAXA_SCHEMA, type TaxonStorage } from '~/db/taxa/schema';
 import { type ChecklistName, WORLD_DATABASE_ID } from '~/lib/taxa/checklist';
 import type { ReferenceDatabaseService } from '~/services/referenceDatabase';
+import type { SqliteConnection } from '~/services/sqlite';
 import { openNodeConnection } from '../node/sqlite';
 import { buildChecklistName, writeChecklist } from '../records/checklistNames';
+import { registerCleanup } from './cleanupAfterEach';
 
 type NameBuilder = (scientificName: string, overrides?: Partial<ChecklistName>) => ChecklistName;
 
@@ -50,10 +52,16 @@ const GERMAN_NAMES = [
   buildPlant('Pulsatilla vulgaris'),
 ];
 
+async function openMemoryConnection(): Promise<SqliteConnection> {
+  const connection = openNodeConnection(':memory:');
+  registerCleanup(() => connection.close());
+  return connection;
+}
+
 /** A few names in memory, so that no unit test depends on the built `reference.db`. */
 export const referenceDatabase: ReferenceDatabaseService = {
   async openConnection() {
-    const connection = openNodeConnection(':memory:');
+    const connection = await openMemoryConnection();
     await connection.executeScript(TAXA_SCHEMA);
     const database = createDatabase(connection);
     await writeChecklist(database, { id: WORLD_DATABASE_ID, kind: 'world' }, WORLD_NAMES);
@@ -65,3 +73,10 @@ export const referenceDatabase: ReferenceDatabaseService = {
     return connection;
   },
 };
+
+export async function createTestTaxonStorage(): Promise<TaxonStorage> {
+  return {
+    reference: createDatabase(await referenceDatabase.openConnection(() => undefined)),
+    imported: await openImportedDatabase({ openConnection: openMemoryConnection }),
+  };
+}

@@ -40,7 +40,7 @@ function getSkipReason(row: UsageRow, acceptedRow: UsageRow | undefined): string
   if (!row.scientificName) return 'empty scientificName';
   if (ACCEPTED_STATUSES.has(row.status)) return null;
   if (!SYNONYM_STATUSES.has(row.status)) return `status "${row.status}"`;
-  return acceptedRow?.scientificName ? null : 'synonym whose parentID is not in the archive';
+  return acceptedRow?.scientificName ? null : 'synonym without an accepted taxon';
 }
 
 /** Streams the names of a ColDP archive in batches. */
