@@ -75,6 +75,10 @@ export class PreviewApp {
     return this.page.evaluate(() => window.previewControls.waitForWrites());
   }
 
+  async waitForReferenceInstall(): Promise<void> {
+    await this.page.waitForFunction(() => localStorage.getItem('installedReferenceVersion'));
+  }
+
   listFiles(): Promise<string[]> {
     return this.page.evaluate(() => window.previewControls.listFiles());
   }
