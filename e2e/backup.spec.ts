@@ -91,6 +91,7 @@ test('remembers the date of a backup only once it is delivered', async ({ app })
   await chooseChannel(app, 'Local network');
   await app.pressButton('Back up everything');
   await app.pressDialogButton('Stop');
+  await app.pressDialogButton('Close');
   await expect(app.getByTestId('lastBackup')).toHaveText('None yet');
 
   await chooseChannel(app, 'Computer');

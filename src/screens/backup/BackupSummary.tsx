@@ -11,9 +11,10 @@ import { formatDateTime } from '~/lib/time/formatTime';
 import { getDeviceTime } from '~/lib/time/localTime';
 import type { BackupOverview } from '~/operations/backup/backupOverview';
 
-const COUNT_ROWS = [
-  ['excursions', 'finds', 'photos'],
-  ['sites', 'series', 'templates'],
+const COUNT_COLUMNS = [
+  ['excursions', 'sites'],
+  ['finds', 'series'],
+  ['photos', 'templates'],
 ] as const;
 
 function LastBackup(): ReactElement {
@@ -39,6 +40,27 @@ function LastBackup(): ReactElement {
   );
 }
 
+function RecordCountGrid({ recordCounts }: Pick<BackupOverview, 'recordCounts'>): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  return (
+    <View className="flex-row flex-wrap gap-x-4 gap-y-2">
+      {COUNT_COLUMNS.map((types) => (
+        <View key={types[0]} className="grow gap-2">
+          {types.map((type) => (
+            <View key={type} accessible>
+              <Text variant="metadata" color="secondary">
+                {t(`backup.recordTypes.${type}`)}
+              </Text>
+              <Text variant="header">{formatCount(recordCounts[type], language)}</Text>
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
 /** The date of the last backup, and what the next one contains. */
 export function BackupSummary({ overview }: { overview: BackupOverview }): ReactElement {
   const { t } = useTranslation();
@@ -47,21 +69,10 @@ export function BackupSummary({ overview }: { overview: BackupOverview }): React
     <View className="mx-3 mt-3 overflow-hidden rounded-2xl border border-border bg-surface">
       <LastBackup />
       <View className="gap-2 px-4 py-3">
-        <Text variant="metadata" color="secondary">
+        <Text variant="label" weight="semibold">
           {t('backup.contents', { size: formatByteCount(overview.estimatedByteCount, language) })}
         </Text>
-        {COUNT_ROWS.map((types) => (
-          <View key={types[0]} className="flex-row flex-wrap">
-            {types.map((type) => (
-              <View key={type} accessible className="min-w-[33%] pr-1">
-                <Text variant="header">{formatCount(overview.recordCounts[type], language)}</Text>
-                <Text variant="metadata" color="secondary">
-                  {t(`backup.recordTypes.${type}`)}
-                </Text>
-              </View>
-            ))}
-          </View>
-        ))}
+        <RecordCountGrid recordCounts={overview.recordCounts} />
       </View>
       <Notice message={t('backup.listsExcluded')} />
     </View>

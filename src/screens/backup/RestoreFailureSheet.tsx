@@ -28,7 +28,7 @@ export function RestoreFailureSheet({
         <Notice tone="error" message={describeRestoreError(error, language, t)} />
         <View className="gap-2 px-4 pt-3">
           <Text color="secondary">{t('restore.failedMessage')}</Text>
-          {error instanceof InvalidBackupError && (
+          {error instanceof InvalidBackupError && error.reason === 'damaged' && (
             <Text selectable variant="small" color="secondary" numberOfLines={4}>
               {t('restore.failedDetail', { detail: error.message })}
             </Text>
