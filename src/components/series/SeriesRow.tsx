@@ -41,7 +41,12 @@ export function SeriesRow({ series, excursionId }: SeriesRowProps): ReactElement
         </View>
         {latest && (
           <View className="max-w-[45%] items-end">
-            <Quantity value={latest.value} unit={unit} className="max-w-full text-right" />
+            <Quantity
+              value={latest.value}
+              unit={unit}
+              numberOfLines={2}
+              className="max-w-full text-right"
+            />
             <Sparkline samples={recentSamples} />
           </View>
         )}

@@ -23,7 +23,7 @@ export function CompactSpeciesName({
   const { scientificName, rank, nameStatus } = identification;
   const description = joinDetails([getVernacularName(identification, useLanguage()), detail]);
   return (
-    <View className="flex-1">
+    <View className="flex-1 pr-1">
       {nameStatus === 'unverified' ? (
         <Text {...NAME_PROPS}>{scientificName}</Text>
       ) : (

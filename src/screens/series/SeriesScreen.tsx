@@ -1,13 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
 import { Button } from '~/components/ui/Button';
 import { EmptyState } from '~/components/ui/EmptyState';
 import { IconButton } from '~/components/ui/IconButton';
 import { QueryView } from '~/components/ui/QueryView';
 import { Screen } from '~/components/ui/Screen';
 import { SectionCaption } from '~/components/ui/SectionCaption';
-import { TAB_LIST_PROPS } from '~/components/ui/listProps';
 import { useQuery } from '~/hooks/useQuery';
 import { useRowLimit } from '~/hooks/useRowLimit';
 import { joinDetails } from '~/lib/text';
@@ -33,9 +32,9 @@ function MeasurementList({ report, onEndReached }: MeasurementListProps): ReactE
       />
     );
   }
+  // FlashList would mount a new first row last, so the view order would not be chronological.
   return (
-    <FlashList
-      {...TAB_LIST_PROPS}
+    <FlatList
       data={tableMeasurements}
       keyExtractor={(measurement) => measurement.id}
       onEndReached={() => onEndReached(tableMeasurements.length)}

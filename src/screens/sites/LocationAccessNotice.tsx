@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '~/components/ui/Chip';
 import { Notice } from '~/components/ui/Notice';
@@ -8,26 +8,29 @@ import { useServices } from '~/services/context';
 /** Explains why distances are missing or imprecise. Draws nothing with full location access. */
 export function LocationAccessNotice(): ReactElement | null {
   const { t } = useTranslation();
-  const { systemSettings } = useServices();
+  const { openAppSettings, openLocationSettings } = useServices().systemSettings;
   const { access, requestAccess } = useLocation();
+  const [isRequested, setIsRequested] = useState(false);
   if (access === null || access === 'granted') return null;
 
-  async function requestLocation(): Promise<void> {
-    if (access === 'disabled') return systemSettings.openLocationSettings();
-    // The system may no longer offer its permission dialog.
-    if ((await requestAccess()) === access) systemSettings.openAppSettings();
+  // `denied` also means that the system has never asked, so the request comes before Settings.
+  if (access === 'denied' && !isRequested) {
+    return (
+      <Notice tone="warning" message={t('sites.locationNeeded')}>
+        <Chip
+          icon="locate"
+          label={t('sites.allowLocation')}
+          onPress={() => requestAccess().then(() => setIsRequested(true))}
+        />
+      </Notice>
+    );
   }
-
-  const isDenied = access === 'denied';
   return (
-    <Notice
-      tone="warning"
-      message={isDenied ? t('sites.locationNeeded') : t(`position.problem.${access}`)}
-    >
+    <Notice tone="warning" message={t(`position.problem.${access}`)}>
       <Chip
-        icon={isDenied ? 'locate' : 'settings-outline'}
-        label={t(isDenied ? 'sites.allowLocation' : 'common.openSettings')}
-        onPress={requestLocation}
+        icon="settings-outline"
+        label={t('common.openSettings')}
+        onPress={access === 'disabled' ? openLocationSettings : openAppSettings}
       />
     </Notice>
   );

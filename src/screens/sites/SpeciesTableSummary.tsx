@@ -5,6 +5,7 @@ import { Badge } from '~/components/ui/Badge';
 import { SectionCaption } from '~/components/ui/SectionCaption';
 import { Text } from '~/components/ui/Text';
 import { useLanguage } from '~/hooks/useLanguage';
+import { isActiveExcursion } from '~/lib/finds/findDraft';
 import { getSpeciesTurnover } from '~/lib/monitoring/speciesHistory';
 import { formatDate } from '~/lib/time/formatTime';
 import type { SiteReport } from '~/operations/sites';
@@ -22,13 +23,15 @@ export function SpeciesTableSummary({
   const latestIndex = surveys.length - 1;
   const latestSurvey = surveys[latestIndex];
   if (!latestSurvey) return null;
+
+  const turnoverKey = isActiveExcursion(latestSurvey) ? 'turnoverSoFar' : 'turnover';
   return (
     <>
       <SectionCaption title={t('speciesTable.title')} />
       <View className="gap-2 bg-surface px-4 py-3">
         {latestIndex > 0 && (
           <Text weight="semibold">
-            {t('speciesTable.turnover', {
+            {t(`speciesTable.${turnoverKey}`, {
               date: formatDate(latestSurvey.date, language),
               ...getSpeciesTurnover(histories, latestIndex),
             })}

@@ -6,7 +6,7 @@ import type { LocationFix } from '~/lib/position/location';
 interface UserFix {
   /** The latest fix. It outlasts a loss of signal, so that lists keep their order. */
   fix: LocationFix | null;
-  status: 'live' | 'locating' | 'blocked';
+  status: 'live' | 'stale' | 'locating' | 'blocked';
 }
 
 /** Follows the user's position while the screen is focused. */
@@ -18,5 +18,6 @@ export function useUserFix(): UserFix {
   if (isFocused && fix && fix !== latestFix) setLatestFix(fix);
 
   if (access === 'denied' || access === 'disabled') return { fix: null, status: 'blocked' };
-  return { fix: latestFix, status: fix ? 'live' : 'locating' };
+  if (!latestFix) return { fix: null, status: 'locating' };
+  return { fix: latestFix, status: fix ? 'live' : 'stale' };
 }
