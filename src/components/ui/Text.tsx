@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, type ReactElement, useContext } from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -9,6 +9,9 @@ import { type ColorRole, useTheme } from './theme';
 
 /** Limits text growth in bars that share the screen with its scrolling content. */
 export const BAR_MAX_FONT_SCALE = 1.3;
+
+/** Limits the growth of all text inside it, for controls that float over a map or a picture. */
+export const MaxFontScaleContext = createContext<number | undefined>(undefined);
 
 const VARIANTS = {
   title: { weight: 'bold', style: { fontSize: 28, lineHeight: 36 } },
@@ -40,10 +43,12 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const { colors } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
   const fontFamily = FONT_FAMILIES[weight][isItalic ? 'italic' : 'upright'];
   return (
     <NativeText
       style={[VARIANTS[variant].style, { fontFamily, color: colors[color] }, style]}
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
     />
   );
