@@ -98,3 +98,9 @@
 [data-testid='greyMap'] {
   overflow: clip !important;
 }
+
+/* react-native-web's measureLayout subtracts a positioned ancestor's scroll offset; phones do not. */
+[data-testid='attributeList'] {
+  position: static !important;
+  transform: none !important;
+}
