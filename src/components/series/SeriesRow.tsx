@@ -7,7 +7,7 @@ import { useLanguage } from '~/hooks/useLanguage';
 import { formatSampleDate } from '~/lib/monitoring/measurementValue';
 import { joinDetails } from '~/lib/text';
 import { IconButton } from '../ui/IconButton';
-import { Text } from '../ui/Text';
+import { BAR_MAX_FONT_SCALE, Text } from '../ui/Text';
 import { Quantity } from './Quantity';
 import { Sparkline } from './Sparkline';
 
@@ -44,6 +44,7 @@ export function SeriesRow({ series, excursionId }: SeriesRowProps): ReactElement
             <Quantity
               value={latest.value}
               unit={unit}
+              maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
               numberOfLines={2}
               className="max-w-full text-right"
             />

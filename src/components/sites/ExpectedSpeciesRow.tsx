@@ -5,7 +5,7 @@ import type { ExpectedTaxon } from '~/db/visits';
 import { useLanguage } from '~/hooks/useLanguage';
 import { formatDate } from '~/lib/time/formatTime';
 import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
+import { BAR_MAX_FONT_SCALE, Text } from '../ui/Text';
 import { CompactSpeciesName } from './CompactSpeciesName';
 
 interface ExpectedSpeciesRowProps {
@@ -49,7 +49,13 @@ export function ExpectedSpeciesRow({
         className="max-w-[45%] justify-center pl-2 pr-3 active:opacity-60"
       >
         <View className="min-h-9 justify-center rounded-[18px] border border-outline px-3">
-          <Text variant="metadata" weight="semibold" color="secondary" className="text-center">
+          <Text
+            variant="metadata"
+            weight="semibold"
+            color="secondary"
+            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+            className="text-center"
+          >
             {t('expectedSpecies.absent')}
           </Text>
         </View>

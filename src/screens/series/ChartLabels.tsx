@@ -15,6 +15,7 @@ import { formatDecimal } from '~/lib/numbers';
 import { formatDateTime } from '~/lib/time/formatTime';
 
 const TOOLTIP_OFFSET = 12;
+const MAX_TIME_LABEL_WIDTH = 82;
 
 const LABEL_PROPS = {
   variant: 'small',
@@ -49,10 +50,9 @@ export function ValueLabels({ viewport, ticks }: ValueLabelsProps): ReactElement
 interface TimeLabelsProps {
   viewport: Viewport;
   axis: TimeAxis;
-  labelWidth: number;
 }
 
-export function TimeLabels({ viewport, axis, labelWidth }: TimeLabelsProps): ReactElement[] {
+export function TimeLabels({ viewport, axis }: TimeLabelsProps): ReactElement[] {
   const language = useLanguage();
   return axis.ticks.map((tick) => (
     <Text
@@ -61,8 +61,8 @@ export function TimeLabels({ viewport, axis, labelWidth }: TimeLabelsProps): Rea
       className="absolute -mt-1 text-center"
       style={{
         top: viewport.height,
-        left: projectTime(viewport, tick) - labelWidth / 2,
-        width: labelWidth,
+        left: projectTime(viewport, tick) - MAX_TIME_LABEL_WIDTH / 2,
+        width: MAX_TIME_LABEL_WIDTH,
       }}
     >
       {formatTimeTick(axis, tick, language)}

@@ -11,7 +11,7 @@ import { ChartTooltip, TimeLabels, ValueLabels } from './ChartLabels';
 
 const CHART_HEIGHT = 176;
 const CHART_PADDING = 12;
-const TIME_LABEL_WIDTH = 66;
+const MIN_TIME_TICK_SPACING = 66;
 const MIN_TIME_INTERVAL_COUNT = 2;
 
 interface LineChartProps {
@@ -29,12 +29,12 @@ export function LineChart({ measurements, unit, utcOffsetMinutes }: LineChartPro
   const [width, setWidth] = useState(0);
   const [selectedId, setSelectedId] = useState<string>();
 
-  const labelWidth = TIME_LABEL_WIDTH * Math.min(fontScale, BAR_MAX_FONT_SCALE);
+  const minTickSpacing = MIN_TIME_TICK_SPACING * Math.min(fontScale, BAR_MAX_FONT_SCALE);
   const valueAxis = createValueAxis(getRange(measurements.map(({ value }) => value)));
   const timeAxis = createTimeAxis(
     getRange(measurements.map(({ at }) => at)),
     utcOffsetMinutes,
-    Math.max((width - 2 * CHART_PADDING) / labelWidth, MIN_TIME_INTERVAL_COUNT),
+    Math.max((width - 2 * CHART_PADDING) / minTickSpacing, MIN_TIME_INTERVAL_COUNT),
   );
   const viewport: Viewport = {
     width,
@@ -75,7 +75,7 @@ export function LineChart({ measurements, unit, utcOffsetMinutes }: LineChartPro
               points={points}
               selectedPoint={selectedPoint}
             />
-            <TimeLabels viewport={viewport} axis={timeAxis} labelWidth={labelWidth} />
+            <TimeLabels viewport={viewport} axis={timeAxis} />
             {selectedPoint && (
               <ChartTooltip viewport={viewport} point={selectedPoint} unit={unit} />
             )}

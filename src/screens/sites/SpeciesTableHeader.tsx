@@ -20,7 +20,12 @@ function ColumnHeader({ visit, width }: VisitColumn): ReactElement {
       className="min-h-12 items-center justify-center active:opacity-60"
       style={{ width }}
     >
-      <Text variant="small" color="secondary" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+      <Text
+        variant="small"
+        color="secondary"
+        className="text-center"
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+      >
         {formatDate(visit.date, language, 'dayMonth')}
       </Text>
       <Text variant="label" weight="semibold" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>

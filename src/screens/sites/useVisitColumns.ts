@@ -4,6 +4,7 @@ import { BAR_MAX_FONT_SCALE } from '~/components/ui/Text';
 import type { Visit } from '~/db/visits';
 
 const VISIT_COLUMN_WIDTH = 56;
+const MIN_VISIT_COLUMN_COUNT = 2;
 const MIN_NAME_COLUMN_WIDTH = 150;
 
 export interface VisitColumn {
@@ -30,7 +31,7 @@ export function useVisitColumns(visits: readonly Visit[]): VisitColumns {
 
   const width = VISIT_COLUMN_WIDTH * Math.min(fontScale, BAR_MAX_FONT_SCALE);
   const availableWidth = tableWidth - MIN_NAME_COLUMN_WIDTH * fontScale;
-  const pageSize = Math.max(Math.floor(availableWidth / width), 1);
+  const pageSize = Math.max(Math.floor(availableWidth / width), MIN_VISIT_COLUMN_COUNT);
   const maxStartIndex = Math.max(visits.length - pageSize, 0);
   const startIndex = Math.max(maxStartIndex - laterVisitCount, 0);
 
