@@ -23,7 +23,7 @@ const AGGREGATE_OPERATORS = {
   maxColorIndex: 'max',
 };
 
-/** The wrapper accepts only the long form, a reduce expression and a map expression. */
+/** The wrapper documents only the long form, a reduce expression and a map expression. */
 export const CLUSTER_PROPERTIES = Object.fromEntries(
   Object.entries(AGGREGATE_OPERATORS).map(([name, operator]) => [
     name,

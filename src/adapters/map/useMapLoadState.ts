@@ -21,9 +21,9 @@ export interface MapboxLoadHandlers {
 let configuration: Promise<void> | undefined;
 
 /** Android crashes if a map is created without a token, and `setTelemetryEnabled` creates one. */
-function configureMapbox(): Promise<void> {
-  configuration ??= setAccessToken(ACCESS_TOKEN).then(() => setTelemetryEnabled(false));
-  return configuration;
+async function configureMapbox(): Promise<void> {
+  await setAccessToken(ACCESS_TOKEN);
+  setTelemetryEnabled(false);
 }
 
 /** Connects the load state machine to Mapbox's events, the network state and a timer. */
@@ -38,7 +38,8 @@ export function useMapLoadState(
 
   useEffect(() => {
     if (!isMapboxMounted) return;
-    configureMapbox().then(
+    configuration ??= configureMapbox();
+    configuration.then(
       () => setIsConfigured(true),
       () => dispatch('loadError'),
     );

@@ -17,7 +17,7 @@ export function MeasuredView({
   }
 
   return (
-    <View className="flex-1" onLayout={updateSize}>
+    <View testID="measuredView" className="flex-1" onLayout={updateSize}>
       {size && children(size)}
     </View>
   );

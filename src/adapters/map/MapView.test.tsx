@@ -1,0 +1,94 @@
+import '@rnmapbox/maps/setup-jest';
+import { MapView as MapboxView, ShapeSource } from '@rnmapbox/maps';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { I18nextProvider } from 'react-i18next';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { createStore } from 'zustand';
+import { i18n } from '~/i18n';
+import type { MapViewProps } from '~/services/mapView';
+import { MapView } from './MapView';
+
+jest.mock('expo-constants', () => ({ expoConfig: { extra: { mapboxAccessToken: 'pk.test' } } }));
+jest.mock('expo-network', () => ({ useNetworkState: () => ({ isConnected: true }) }));
+
+const CAMERA = { lat: 51.48, lon: 0, zoom: 16 };
+const SIZE = { width: 390, height: 600 };
+
+/** Renders the adapter on Mapbox's JavaScript components, with the library's own native mocks. */
+async function renderMapView() {
+  const props = {
+    size: SIZE,
+    cameraStore: createStore(() => ({ camera: CAMERA, targetCamera: CAMERA })),
+    mapStyle: 'outdoors',
+    markers: [{ id: 'a', kind: 'presence', lat: 51.48, lon: 0, colorIndex: 0 }],
+    isFocused: true,
+    showsUserLocation: false,
+    onMarkersPress: jest.fn(),
+    onLongPress: jest.fn(),
+    onTilesUnavailableChange: jest.fn(),
+  } satisfies MapViewProps;
+  render(
+    <I18nextProvider i18n={i18n}>
+      <MapView {...props} />
+    </I18nextProvider>,
+    { wrapper: GestureHandlerRootView },
+  );
+  await act(async () => undefined);
+  await act(async () =>
+    fireEvent(screen.UNSAFE_getByType(MapboxView).findByType(View), 'layout', {
+      nativeEvent: { layout: SIZE },
+    }),
+  );
+  return props;
+}
+
+function emitMapboxEvent(handlerName: string, payload?: object) {
+  return act(async () => screen.UNSAFE_getByType(MapboxView).props[handlerName](payload));
+}
+
+it('draws the markers on the grey map and reports unavailable tiles after a style error', async () => {
+  const { onTilesUnavailableChange } = await renderMapView();
+
+  await emitMapboxEvent('onMapLoadingError');
+
+  expect(screen.getByRole('button', { name: '1 find' })).toBeOnTheScreen();
+  expect(onTilesUnavailableChange).toHaveBeenLastCalledWith(true);
+});
+
+it('leaves cached tiles uncovered after a tile error', async () => {
+  const { onTilesUnavailableChange } = await renderMapView();
+  await emitMapboxEvent('onDidFinishLoadingStyle');
+
+  await emitMapboxEvent('onMapLoadingError');
+
+  expect(screen.queryByTestId('greyMap')).toBeNull();
+  expect(onTilesUnavailableChange).toHaveBeenLastCalledWith(true);
+});
+
+it('ignores the camera of Mapbox until the style has loaded', async () => {
+  const { cameraStore } = await renderMapView();
+
+  await emitMapboxEvent('onCameraChanged', { properties: { center: [0, 0], zoom: 0 } });
+
+  expect(cameraStore.getState().camera.zoom).toBe(16);
+});
+
+it('reports a long press with named coordinates', async () => {
+  const { onLongPress } = await renderMapView();
+
+  await emitMapboxEvent('onLongPress', { geometry: { coordinates: [11.5, 48.25] } });
+
+  expect(onLongPress).toHaveBeenCalledWith({ lat: 48.25, lon: 11.5 });
+});
+
+it('reports the marker of a pressed feature', async () => {
+  const { onMarkersPress } = await renderMapView();
+  const { shape, onPress } = screen.UNSAFE_getByType(ShapeSource).props;
+
+  await act(async () =>
+    onPress({ features: shape.features, coordinates: { latitude: 51.48, longitude: 0 } }),
+  );
+
+  expect(onMarkersPress).toHaveBeenCalledWith(['a']);
+});
