@@ -155,7 +155,7 @@ test('zooms with a pinch', async ({ app }) => {
   await openMap(app);
   await expect(app.getByTestId('scaleBar')).toHaveText('100 m');
 
-  await pinchMap(app, 80, 260);
+  await pinchMap(app, 80, 380);
 
   await expect(app.getByTestId('scaleBar')).toHaveText('20 m');
 });

@@ -27,6 +27,7 @@ test('map without finds', async ({ app }) => {
   await expect(app.getByTestId('scaleBar')).toHaveText('100 m');
   await captureScreen(app, 'map-empty');
   await longPressMap(app, app.getByTestId('greyMap'));
+  await app.getDialog().getByText('No excursions yet').waitFor();
   await captureScreen(app, 'map-no-excursion');
   await app.start();
   await app.setSimulation({ databaseReads: 'pending' });
@@ -39,6 +40,7 @@ test('map of the sample records', async ({ app }) => {
   await openMap(app);
   await captureScreen(app, 'map-all');
   await app.pressButton('1 site · 9 finds');
+  await app.getByTestId('markerRecord').first().waitFor();
   await captureScreen(app, 'map-position-list');
   await app.pressDialogButton('Close');
   await app.pressButton('Legend');
@@ -57,6 +59,7 @@ test('map of the sample records', async ({ app }) => {
   await captureScreen(app, 'map-callout');
   await app.getByTestId('callout').click();
   await app.pressButton('Set position on the map');
+  await app.getByTestId('centerCoordinates').waitFor();
   await captureScreen(app, 'map-position-picker');
   await app.pressButton('Close');
   await app.pressButton('Close');
@@ -88,5 +91,6 @@ test('map with many finds and long names', async ({ app }) => {
   await app.pressButton(/^Filter by species/);
   await app.selectOption('Dactylorhiza');
   await app.pressButton('1 absence');
+  await app.getByTestId('callout').hover();
   await captureScreen(app, 'map-long-names');
 });

@@ -2,7 +2,7 @@ import '@rnmapbox/maps/setup-jest';
 import { MapView as MapboxView, ShapeSource } from '@rnmapbox/maps';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
-import { View } from 'react-native';
+import { NativeModules, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { createStore } from 'zustand';
 import { i18n } from '~/i18n';
@@ -11,6 +11,13 @@ import { MapView } from './MapView';
 
 jest.mock('expo-constants', () => ({ expoConfig: { extra: { mapboxAccessToken: 'pk.test' } } }));
 jest.mock('expo-network', () => ({ useNetworkState: () => ({ isConnected: true }) }));
+
+// Both native modules export these event types, which the library's mock omits.
+Object.assign(NativeModules.RNMBXModule.EventTypes, {
+  CameraChanged: 'camerachanged',
+  MapIdle: 'mapidle',
+  MapLoadingError: 'maploadingerror',
+});
 
 const CAMERA = { lat: 51.48, lon: 0, zoom: 16 };
 const SIZE = { width: 390, height: 600 };

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { MapCamera } from '~/lib/map/camera';
 import { getScaleBarSize } from '~/lib/map/mapScale';
-import { BAR_MAX_FONT_SCALE, Text } from '../ui/Text';
+import { Text } from '../ui/Text';
 
 const METERS_PER_KILOMETER = 1_000;
 
@@ -12,7 +12,7 @@ export function ScaleBar({ camera }: { camera: MapCamera }): ReactElement {
   const { lengthM, widthPx } = getScaleBarSize(camera);
   return (
     <View testID="scaleBar" pointerEvents="none" className="absolute bottom-5 left-4 items-center">
-      <Text variant="small" color="secondary" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+      <Text variant="small" color="secondary">
         {lengthM < METERS_PER_KILOMETER
           ? t('map.meters', { length: lengthM })
           : t('map.kilometers', { length: lengthM / METERS_PER_KILOMETER })}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '~/components/ui/Icon';
-import { BAR_MAX_FONT_SCALE, Text } from '~/components/ui/Text';
+import { Text } from '~/components/ui/Text';
 import { FLOATING_SHADOW } from '~/components/ui/theme';
 
 /** The empty state. It floats, so that the map stays available for a long press. */
@@ -16,10 +16,10 @@ export function EmptyMapHint({ omittedFindCount }: { omittedFindCount: number })
     >
       <Icon name="location-outline" color="accent" />
       <View className="flex-1">
-        <Text role="heading" weight="semibold" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+        <Text role="heading" weight="semibold">
           {t('map.emptyTitle')}
         </Text>
-        <Text variant="label" color="secondary" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+        <Text variant="label" color="secondary">
           {omittedFindCount > 0 && `${t('map.omittedFinds', { count: omittedFindCount })} `}
           {t('map.longPressHint')}
         </Text>

@@ -31,7 +31,8 @@ function LoadedFindMap({ content, size, speciesFilter }: LoadedFindMapProps): Re
     cameraStore,
     size,
   );
-  const callout = useCallout(selectedMarkers.length === 1 ? selectedMarkers[0] : undefined, size);
+  const calloutMarker = selectedMarkers.length === 1 ? selectedMarkers[0] : undefined;
+  const callout = useCallout(calloutMarker, cameraStore, size);
   const placement = useFindPlacement(filter.excursionId);
 
   return (

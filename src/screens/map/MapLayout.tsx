@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Notice } from '~/components/ui/Notice';
+import { BAR_MAX_FONT_SCALE, MaxFontScaleContext } from '~/components/ui/Text';
 import { useSetting } from '~/hooks/useSettings';
 import { useServices } from '~/services/context';
 import type { MapViewProps } from '~/services/mapView';
@@ -33,32 +34,38 @@ export function MapLayout({ children, ...mapProps }: MapLayoutProps): ReactEleme
   );
 
   return (
-    <View className="flex-1 overflow-hidden bg-map">
-      <MapView
-        {...mapProps}
-        mapStyle={mapStyle}
-        isFocused={isFocused}
-        showsUserLocation={isFocused && (access === 'granted' || access === 'approximate')}
-        onTilesUnavailableChange={setAreTilesUnavailable}
-      />
-      <MapAccessibilityActions cameraStore={cameraStore} onLongPress={onLongPress} />
-      <View pointerEvents="box-none" className="absolute inset-0">
-        {isLocating && <LocatingNotice access={access} onCancel={cancelLocating} />}
-        {areTilesUnavailable && !isLocating && (
-          <Notice tone="warning" icon="cloud-offline-outline" message={t('map.tilesUnavailable')} />
-        )}
-        <View pointerEvents="box-none" className="flex-1 flex-row gap-2 px-3 pb-14 pt-2">
-          <View pointerEvents="box-none" className="flex-1">
-            {children}
+    <MaxFontScaleContext value={BAR_MAX_FONT_SCALE}>
+      <View className="flex-1 overflow-hidden bg-map">
+        <MapView
+          {...mapProps}
+          mapStyle={mapStyle}
+          isFocused={isFocused}
+          showsUserLocation={isFocused && (access === 'granted' || access === 'approximate')}
+          onTilesUnavailableChange={setAreTilesUnavailable}
+        />
+        <MapAccessibilityActions cameraStore={cameraStore} onLongPress={onLongPress} />
+        <View pointerEvents="box-none" className="absolute inset-0">
+          {isLocating && <LocatingNotice access={access} onCancel={cancelLocating} />}
+          {areTilesUnavailable && !isLocating && (
+            <Notice
+              tone="warning"
+              icon="cloud-offline-outline"
+              message={t('map.tilesUnavailable')}
+            />
+          )}
+          <View pointerEvents="box-none" className="flex-1 flex-row gap-2 px-3 pb-14 pt-2">
+            <View pointerEvents="box-none" className="flex-1">
+              {children}
+            </View>
+            <MapControls
+              cameraStore={cameraStore}
+              markers={markers}
+              size={size}
+              onLocate={startLocating}
+            />
           </View>
-          <MapControls
-            cameraStore={cameraStore}
-            markers={markers}
-            size={size}
-            onLocate={startLocating}
-          />
         </View>
       </View>
-    </View>
+    </MaxFontScaleContext>
   );
 }

@@ -1,6 +1,5 @@
 import { useCallback, useMemo, useState } from 'react';
-import { getCalloutPadding } from '~/lib/map/calloutLayout';
-import { type MapSize, panIntoView } from '~/lib/map/camera';
+import type { MapSize } from '~/lib/map/camera';
 import { getExpansionCamera, type MapMarker, selectMarkers } from '~/lib/map/markers';
 import type { MapCameraStore } from '~/services/mapView';
 
@@ -27,17 +26,11 @@ export function useMarkerSelection(
   const pressMarkers = useCallback(
     (markerIds: string[]) => {
       const pressedMarkers = selectMarkers(markers, markerIds);
-      const [firstMarker] = pressedMarkers;
-      if (!firstMarker) return;
+      if (pressedMarkers.length === 0) return;
       const { camera } = cameraStore.getState();
       const expansionCamera = getExpansionCamera(pressedMarkers, size, camera.zoom);
       setSelectedIds(expansionCamera ? null : markerIds);
-      if (expansionCamera) {
-        cameraStore.setState({ targetCamera: expansionCamera });
-      } else if (pressedMarkers.length === 1) {
-        const targetCamera = panIntoView(camera, firstMarker, size, getCalloutPadding(size));
-        cameraStore.setState({ targetCamera });
-      }
+      if (expansionCamera) cameraStore.setState({ targetCamera: expansionCamera });
     },
     [markers, cameraStore, size],
   );
