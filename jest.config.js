@@ -1,7 +1,7 @@
 // A zone with an offset and daylight saving exposes code that assumes UTC.
 process.env.TZ = 'Europe/Berlin';
 
-const ESM_ONLY_PACKAGES = 'uuid|@rnmapbox|@rn-primitives|@shopify/flash-list';
+const ESM_ONLY_PACKAGES = 'uuid|yaml|@rnmapbox|@rn-primitives|@shopify/flash-list';
 
 module.exports = {
   testTimeout: 60_000,
