@@ -24,11 +24,8 @@ export async function runTemplateAction(app: PreviewApp, name: string, action: s
 }
 
 export async function importTemplateFile(app: PreviewApp, content: string) {
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await app.pressButton('Import template');
-  await (
-    await fileChooser
-  ).setFiles({ name: 'template.json', mimeType: 'application/json', buffer: Buffer.from(content) });
+  const file = { name: 'template.json', mimeType: 'application/json' };
+  await app.pickFile('Import template', { ...file, buffer: Buffer.from(content) });
 }
 
 /** Drags the attribute at `fromIndex` by its handle onto the one at `toIndex`. */

@@ -1,6 +1,12 @@
 import { buildExcursion, buildFind, buildTemplate, TEMPLATE_ID } from '../../dev/records/builders';
 import { createId } from '../../src/lib/ids';
-import { buildAttributes, getChip, importTemplateFile, openTemplate } from '../pages/templates';
+import {
+  buildAttributes,
+  getChip,
+  importTemplateFile,
+  openTemplate,
+  runTemplateAction,
+} from '../pages/templates';
 import { captureDialog, captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 
@@ -67,11 +73,9 @@ test('template list', async ({ app }) => {
   await app.openMenuEntry('Templates');
   await captureScreen(app, 'templates-list');
   await captureDialog(app, 'templates-actions', app.getButton('Actions for “Breeding birds”'));
-  await captureDialog(
-    app,
-    'templates-delete',
-    app.getByTestId('template').getByLabel('Delete').last(),
-  );
+  await runTemplateAction(app, LONG_NAME, 'Delete');
+  await captureScreen(app, 'templates-delete');
+  await app.pressDialogButton('Cancel');
   await importTemplateFile(
     app,
     JSON.stringify({ ...file, attributes: [{ ...records.attributes[0], key: 'Sex' }] }),

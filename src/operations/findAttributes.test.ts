@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { getLockedValues } from '~/db/attributeLocks';
 import { listFindAttributes } from '~/db/attributes';
 import type { Database } from '~/db/connection';
@@ -14,9 +15,13 @@ import {
   buildIdentification,
   EXCURSION_ID,
 } from '../../dev/records/builders';
-import { createTestDatabase } from '../../dev/testing/testStorage';
+import { buildExportRequest } from '../../dev/records/exportRequest';
+import { ExportArchive } from '../../dev/testing/ExportArchive';
+import { createTestStorage } from '../../dev/testing/testStorage';
+import { writeExportArchive } from './export/writeExportArchive';
 import { loadFindForm, saveFind } from './findForm';
 import { saveQuickFind } from './quickEntry';
+import type { RecordStorage } from './recordStorage';
 import { updateTemplate } from './templates';
 
 const layer = buildAttribute({
@@ -35,10 +40,12 @@ const withOwnHeight = {
   ownAttributes: [ownHeight],
 };
 
+let storage: RecordStorage;
 let database: Database;
 
 beforeEach(async () => {
-  database = await createTestDatabase({ excursions: [buildExcursion()], attributes: [layer] });
+  storage = await createTestStorage({ excursions: [buildExcursion()], attributes: [layer] });
+  database = storage.database;
 });
 
 function loadForm(findId: string, count?: number) {
@@ -75,6 +82,21 @@ describe('template changes', () => {
     await setTemplateAttributes(attributes);
 
     expect(await submitForm('first', { notes: 'Checked' })).toEqual(herbValues);
+  });
+
+  it('exports a value under its key after renaming, removing its option and deleting', async () => {
+    await submitForm('first', withOwnHeight);
+    await setTemplateAttributes([{ ...layer, label: 'Stratum', options: ['tree'] }]);
+    await setTemplateAttributes([]);
+    await submitForm('first', { notes: 'Checked' });
+    const uri = storage.files.getCacheUri('export.zip');
+
+    await writeExportArchive(storage, buildExportRequest(), uri);
+
+    const archive = new ExportArchive(await readFile(uri));
+    expect(archive.readTable('finds.csv')).toMatchObject([
+      { findNotes: 'Checked', layer: 'herb', height: '1.5' },
+    ]);
   });
 
   it('rejects clearing a required value', async () => {

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { countFindPhotos } from '~/db/findPhotos';
 import { useFeedback } from '~/hooks/useFeedback';
 import type { PositionCapture } from '~/hooks/usePositionCapture';
+import { usePositionConfirmation } from '~/hooks/usePositionConfirmation';
 import { useDatabase } from '~/hooks/useRecordStorage';
 import type { PhotoDisposal } from '~/operations/findDeletion';
 
@@ -20,20 +21,7 @@ export function useFindDialogs(
   const { t } = useTranslation();
   const database = useDatabase();
   const { showDialog } = useFeedback();
-
-  async function confirmPosition(): Promise<boolean> {
-    if (capture.position.positionSource !== 'none' || capture.status === 'omitted') return true;
-    const choice = await showDialog({
-      title: t('find.noPositionTitle'),
-      message: t('find.noPositionMessage'),
-      actions: [
-        { value: 'map', label: t('position.placeOnMap') },
-        { value: 'save', label: t('find.saveWithoutPosition'), variant: 'tinted' },
-      ],
-    });
-    if (choice === 'map') capture.pickOnMap();
-    return choice === 'save';
-  }
+  const confirmPosition = usePositionConfirmation(capture, t('find.noPositionMessage'));
 
   async function confirmDiscard(): Promise<PhotoDisposal | null> {
     // A saved find's photos are already stored with it.

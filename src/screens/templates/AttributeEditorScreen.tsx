@@ -7,21 +7,26 @@ import { Chip } from '~/components/ui/Chip';
 import { FormField } from '~/components/ui/FormField';
 import { FormScreen } from '~/components/ui/FormScreen';
 import { Notice } from '~/components/ui/Notice';
-import type { AttributeDraft } from '~/lib/attributes/attributeDraft';
 import { listAttributePresets } from '~/lib/attributes/attributePresets';
 import type { RootScreenProps } from '~/navigation/types';
 import { AttributeEditorFields, TEXT_FIELD_NAMES } from './AttributeEditorFields';
 import { ButtonPair } from './ButtonPair';
 import { TemplateErrorNotice } from './TemplateErrorNotice';
-import { useAttributeEditor } from './useAttributeEditor';
+import { type AttributeEditor, useAttributeEditor } from './useAttributeEditor';
 
-function PresetChips({ onSelect }: { onSelect: (preset: AttributeDraft) => void }): ReactElement {
+function PresetChips({ editor }: { editor: AttributeEditor }): ReactElement {
   const { t } = useTranslation();
   return (
     <FormField label={t('attributePresets.title')}>
       <View className="-my-1 flex-row flex-wrap gap-x-2">
         {listAttributePresets(t).map((preset) => (
-          <Chip key={preset.key} label={preset.label} onPress={() => onSelect(preset)} />
+          <Chip
+            key={preset.key}
+            label={preset.label}
+            numberOfLines={2}
+            isSelected={preset.key === editor.draft.key && preset.type === editor.draft.type}
+            onPress={() => editor.updateDraft(preset)}
+          />
         ))}
       </View>
     </FormField>
@@ -58,7 +63,7 @@ export function AttributeEditorScreen({ route }: RootScreenProps<'AttributeEdito
     >
       <View ref={contentRef} collapsable={false}>
         {hasValues && <Notice icon="lock-closed-outline" message={t('attributes.hasValues')} />}
-        {!attribute && <PresetChips onSelect={editor.updateDraft} />}
+        {!attribute && <PresetChips editor={editor} />}
         <AttributeEditorFields
           editor={editor}
           hasValues={hasValues}

@@ -18,6 +18,9 @@ const DRAG_ACTIVATION_DISTANCE = 5;
 // The drag gesture activates before the scroll gesture would, so it is limited to the handles.
 const DRAG_AREA = { right: 0, width: DRAG_HANDLE_WIDTH };
 
+// A drag in a scrolled list starts with one spurious step, so a step stays below half a row.
+const AUTOSCROLL_STEP = 24;
+
 export type AttributeListView = FlatList<AttributeDefinition>;
 
 interface AttributeListProps {
@@ -47,9 +50,12 @@ export function AttributeList({ editor, header, ref }: AttributeListProps): Reac
     <DraggableFlatList
       ref={ref}
       data={editor.attributes}
-      keyExtractor={({ id }) => id}
+      // A new key makes the list measure a moved row again. With buttons, the row must keep the focus.
+      keyExtractor={({ id }, index) => (hasMoveButtons ? id : `${index}:${id}`)}
+      testID="attributeList"
       containerStyle={FILL_STYLE}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
+      autoscrollSpeed={AUTOSCROLL_STEP}
       dragHitSlop={DRAG_AREA}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
