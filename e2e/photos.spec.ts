@@ -12,16 +12,20 @@ const photos = finds.map((find, index) =>
 test.beforeEach(({ app }) => app.insertRecords({ excursions: [buildExcursion()], finds, photos }));
 
 test.describe('acceptance check 10: the slideshow', () => {
-  test('advances every 4 s with its caption, until it is paused', async ({ app }) => {
-    const { clock } = app.page;
-    const caption = app.getByTestId('caption');
-    await clock.install({ time: DEFAULT_TIME_MS });
+  test.beforeEach(async ({ app }) => {
+    await app.page.clock.install({ time: DEFAULT_TIME_MS });
     await app.start();
     await openPhotosTab(app);
     await expect(app.getByTestId('photo')).toHaveCount(3);
-    await clock.pauseAt(DEFAULT_TIME_MS + 600_000);
-
+    await app.page.clock.pauseAt(DEFAULT_TIME_MS + 600_000);
     await app.pressButton('Slideshow');
+    await app.getByTestId('caption').waitFor();
+  });
+
+  test('advances every 4 s with its caption, until it is paused', async ({ app }) => {
+    const { clock } = app.page;
+    const caption = app.getByTestId('caption');
+
     await expect(caption).toHaveText(/Cypripedium calceolus.*15 May 2027, 09:00/);
     await clock.runFor(3_999);
     await expect(app.getText('1 / 3')).toBeVisible();
@@ -38,13 +42,15 @@ test.describe('acceptance check 10: the slideshow', () => {
     await expect(app.getText('1 / 3')).toBeVisible();
   });
 
-  test('follows swipes in both directions', async ({ app }) => {
-    await openPhotosTab(app);
-    await app.pressButton('Slideshow');
-    await app.pressButton('Pause slideshow');
+  test('follows swipes in both directions, and restarts its timer', async ({ app }) => {
+    await app.page.clock.runFor(3_000);
 
     await app.swipeHorizontally(app.getByTestId('photoPager'), -170);
+    await expect(app.getByTestId('caption')).toContainText('Gonepteryx rhamni');
+    await app.page.clock.runFor(3_000);
     await expect(app.getText('2 / 3')).toBeVisible();
+    expect(await app.getByTestId('currentPage').boundingBox()).toMatchObject({ x: 0 });
+
     await app.swipeHorizontally(app.getByTestId('photoPager'), 170);
     await expect(app.getText('1 / 3')).toBeVisible();
   });

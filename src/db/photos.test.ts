@@ -2,7 +2,7 @@ import { buildExcursion, buildFind, buildPhoto, EXCURSION_ID } from '../../dev/r
 import { createTestDatabase } from '../../dev/testing/testStorage';
 import { listPhotos, type PhotoOrder } from './photos';
 
-async function listPhotoIds(findId: string | null, order: PhotoOrder, limit?: number) {
+async function queryPhotoIds(findId: string | null, order: PhotoOrder, limit?: number) {
   const database = await createTestDatabase({
     excursions: [buildExcursion(), buildExcursion({ id: 'otherExcursion' })],
     finds: [buildFind({ id: 'savedFind' })],
@@ -18,17 +18,17 @@ async function listPhotoIds(findId: string | null, order: PhotoOrder, limit?: nu
 }
 
 it('lists every photo of an excursion in chronological order', async () => {
-  expect(await listPhotoIds(null, 'oldestFirst')).toEqual(['first', 'second', 'third']);
+  expect(await queryPhotoIds(null, 'oldestFirst')).toEqual(['first', 'second', 'third']);
 });
 
 it('lists the newest photos up to the limit', async () => {
-  expect(await listPhotoIds(null, 'newestFirst', 2)).toEqual(['third', 'second']);
+  expect(await queryPhotoIds(null, 'newestFirst', 2)).toEqual(['third', 'second']);
 });
 
 it('lists the photos of a saved find', async () => {
-  expect(await listPhotoIds('savedFind', 'oldestFirst')).toEqual(['second']);
+  expect(await queryPhotoIds('savedFind', 'oldestFirst')).toEqual(['second']);
 });
 
 it('lists the photos of an unsaved find', async () => {
-  expect(await listPhotoIds('unsavedFind', 'oldestFirst')).toEqual(['third']);
+  expect(await queryPhotoIds('unsavedFind', 'oldestFirst')).toEqual(['third']);
 });
