@@ -10,7 +10,7 @@ export interface SiteSummary extends Site {
 }
 
 /** The numbers of records that refer to a site. */
-export interface SiteDependents {
+interface SiteDependents {
   seriesCount: number;
   valueCount: number;
   visitCount: number;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Polyline } from 'react-native-svg';
-import { getRange } from '~/lib/monitoring/axis';
 import { formatPolyline, projectSamples, type Sample } from '~/lib/monitoring/chartGeometry';
+import { getRange } from '~/lib/range';
 import { useTheme } from '../ui/theme';
 
 const DIMENSIONS = { width: 72, height: 24, padding: 3 };

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { createValueAxis, getFraction, getRange } from './axis';
+import { getRange } from '../range';
+import { createValueAxis, getFraction } from './axis';
 
 describe('createValueAxis', () => {
   it.each([

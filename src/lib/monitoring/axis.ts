@@ -1,7 +1,4 @@
-export interface Range {
-  min: number;
-  max: number;
-}
+import { getRange, type Range } from '../range';
 
 export interface Axis extends Range {
   ticks: number[];
@@ -22,10 +19,6 @@ export function listEnclosingMultiples({ min, max }: Range, step: number): numbe
   const firstIndex = Math.floor(min / step);
   const length = Math.ceil(max / step) - firstIndex + 1;
   return Array.from({ length }, (_, index) => (firstIndex + index) * step);
-}
-
-export function getRange(values: readonly number[]): Range {
-  return { min: Math.min(...values), max: Math.max(...values) };
 }
 
 /** Maps `value` to 0 at `min` and to 1 at `max`. A range without extent maps to 0.5. */

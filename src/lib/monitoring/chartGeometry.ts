@@ -1,5 +1,6 @@
 import type { Measurement } from '../entities';
-import { getFraction, type Range } from './axis';
+import type { Range } from '../range';
+import { getFraction } from './axis';
 
 export type Sample = Pick<Measurement, 'at' | 'utcOffsetMinutes' | 'value'>;
 

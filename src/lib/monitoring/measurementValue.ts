@@ -1,8 +1,8 @@
 import type { Language } from '~/i18n/languages';
 import { formatDecimal, parseDecimal, toFixedNotation } from '../numbers';
+import type { Range } from '../range';
 import { formatDate } from '../time/formatTime';
 import { type LocalTime, toCalendarDate } from '../time/localTime';
-import type { Range } from './axis';
 import type { Sample } from './chartGeometry';
 
 /** A double stores every decimal number of this many digits without changing it. */

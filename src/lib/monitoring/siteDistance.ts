@@ -14,7 +14,7 @@ const DEGREES_PER_COMPASS_POINT = 360 / COMPASS_POINTS.length;
 const METRES_PER_KM = 1000;
 const MAX_FRACTIONAL_DISTANCE_KM = 100;
 
-export type CompassPoint = (typeof COMPASS_POINTS)[number];
+type CompassPoint = (typeof COMPASS_POINTS)[number];
 
 /** The straight line from the user to a site. */
 export interface Course {

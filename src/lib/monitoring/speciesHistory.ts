@@ -22,7 +22,7 @@ export type OccurrenceStatus =
   /** Without a record, and not found on an earlier visit either. */
   | 'unknown';
 
-export interface SpeciesTurnover {
+interface SpeciesTurnover {
   newCount: number;
   missingCount: number;
 }

@@ -1,4 +1,5 @@
 import type { Language } from '~/i18n/languages';
+import type { Range } from '../range';
 import { formatDate, formatTime } from '../time/formatTime';
 import {
   type LocalTime,
@@ -7,7 +8,7 @@ import {
   MS_PER_MINUTE,
   toCalendarDate,
 } from '../time/localTime';
-import { type Axis, getRoundStep, listEnclosingMultiples, type Range } from './axis';
+import { type Axis, getRoundStep, listEnclosingMultiples } from './axis';
 
 type TimeUnit = 'minute' | 'hour' | 'day' | 'month' | 'year';
 

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { type GestureResponderEvent, useWindowDimensions, View } from 'react-native';
 import { BAR_MAX_FONT_SCALE } from '~/components/ui/Text';
 import type { Measurement } from '~/lib/entities';
-import { createValueAxis, getRange } from '~/lib/monitoring/axis';
+import { createValueAxis } from '~/lib/monitoring/axis';
 import { findNearestPoint, projectSamples, type Viewport } from '~/lib/monitoring/chartGeometry';
 import { createTimeAxis } from '~/lib/monitoring/timeAxis';
+import { getRange } from '~/lib/range';
 import { ChartCanvas } from './ChartCanvas';
 import { ChartTooltip, TimeLabels, ValueLabels } from './ChartLabels';
 
