@@ -1,8 +1,17 @@
 import { buildMeasurement, buildSeries } from '../dev/records/builders';
 import { buildSampleRecords } from '../dev/records/sampleRecords';
+import { chooseFormats, exportToComputer } from './pages/export';
 import { addValue, fillSeriesForm, openSeries, openSite } from './pages/monitoring';
 import { createExcursion } from './pages/recording';
 import { expect, test } from './support/fixtures';
+
+/** The sample records, with one value of a series at the plot that was visited in two years. */
+function buildPlotRecords() {
+  const records = buildSampleRecords();
+  records.series.push(buildSeries({ siteId: records.sites[0]!.id, name: 'Sward height' }));
+  records.measurements.push(buildMeasurement({ at: Date.parse('2026-05-10T08:00Z'), value: 24 }));
+  return records;
+}
 
 test('acceptance check 11: values 5 and 7 give two rows and two points', async ({ app }) => {
   await createExcursion(app);
@@ -19,11 +28,8 @@ test('acceptance check 11: values 5 and 7 give two rows and two points', async (
 });
 
 test('a revisit continues the species list and the series of the year before', async ({ app }) => {
-  const records = buildSampleRecords();
-  records.series.push(buildSeries({ siteId: records.sites[0]!.id, name: 'Sward height' }));
-  records.measurements.push(buildMeasurement({ at: Date.parse('2026-05-10T08:00Z'), value: 24 }));
   await app.page.clock.setSystemTime('2027-05-09T10:00:00+02:00');
-  await app.insertRecords(records);
+  await app.insertRecords(buildPlotRecords());
   await openSite(app, 'Garchinger Heide');
 
   await app.pressButton('Start visit');
@@ -46,6 +52,26 @@ test('a revisit continues the species list and the series of the year before', a
   const flaxCells = app.getByTestId('speciesHistory').filter({ hasText: 'Linum' }).getByRole('img');
   await expect(flaxCells.nth(1)).toHaveAccessibleName('10 May 2026 · new');
   await expect(flaxCells.nth(2)).toHaveAccessibleName('9 May 2027 · not found');
+});
+
+test("a site's export has the values, finds and absences of all years", async ({ app }) => {
+  const records = buildPlotRecords();
+  const locationID = records.sites[0]!.id;
+  await app.insertRecords(records);
+  await openSite(app, 'Garchinger Heide');
+
+  await app.pressButton('Export');
+  await chooseFormats(app, ['CSV', 'Simple Darwin Core']);
+  const { archive } = await exportToComputer(app);
+
+  expect(archive.readTable('measurements.csv')).toMatchObject([
+    { seriesName: 'Sward height', siteName: 'Garchinger Heide, plot 3', value: '24', unit: 'cm' },
+  ]);
+  const occurrences = archive.readTable('occurrence.csv');
+  expect(occurrences.filter((row) => row.scientificName === 'Pulsatilla patens')).toMatchObject([
+    { locationID, occurrenceStatus: 'present' },
+    { locationID, occurrenceStatus: 'absent' },
+  ]);
 });
 
 test('a double tap on an earlier species records one find', async ({ app }) => {
