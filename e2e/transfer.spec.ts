@@ -2,7 +2,8 @@ import { readFile } from 'node:fs/promises';
 import { startLoopbackServer } from '../dev/node/loopbackServer';
 import { buildSampleRecords } from '../dev/records/sampleRecords';
 import { exportSampleRecords } from '../scripts/exportSample';
-import type { PreviewApp } from '../scripts/preview/PreviewApp';
+import { type PreviewApp, withPreviewApp } from '../scripts/preview/PreviewApp';
+import { downloadBackup, restoreBackupFile } from './pages/backup';
 import {
   chooseChannel,
   chooseFormats,
@@ -185,4 +186,19 @@ test('several excursions export in one zip with the remembered choices', async (
     { excursionDate: '2025-05-11', siteLatitude: '48,2903', findCount: '4' },
     { excursionDate: '2026-05-10', siteLatitude: '48,2903', findCount: '5' },
   ]);
+});
+
+test('a backup restores into a fresh profile', async ({ app }) => {
+  await app.insertRecords(buildSampleRecords());
+  await app.openMenuEntry('Backup');
+  const backupFile = await downloadBackup(app);
+
+  await withPreviewApp(async (freshApp) => {
+    await freshApp.openMenuEntry('Backup');
+    await restoreBackupFile(freshApp, backupFile);
+
+    const sourceRecords = await app.readRecords();
+    expect(await freshApp.readRecords()).toEqual(sourceRecords);
+    expect(await freshApp.listFiles()).toHaveLength(sourceRecords.photos.length);
+  });
 });

@@ -44,7 +44,9 @@ test('export', async ({ app }) => {
 });
 
 test('local network', async ({ app }) => {
-  await app.insertRecords(buildSampleRecords());
+  // Enough photos for the download to outlast its screenshots.
+  const photos = Array.from({ length: 150 }, () => buildPhoto());
+  await app.insertRecords({ excursions: [buildExcursion()], finds: [buildFind()], photos });
   await openExport(app);
   await chooseChannel(app, 'Local network');
   await app.setSimulation({ isWifiConnected: false });
@@ -56,6 +58,7 @@ test('local network', async ({ app }) => {
   await openAddressOnComputer(app);
   await captureScreen(app, 'transfer-request');
   await app.pressButton('Allow');
+  await captureScreen(app, 'transfer-downloading');
   await app.getText('Download complete').waitFor();
   await captureScreen(app, 'transfer-complete');
   await app.setSimulation({ isWifiConnected: false });

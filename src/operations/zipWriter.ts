@@ -1,12 +1,13 @@
-import { strToU8, Zip, ZipDeflate } from 'fflate';
+import { type DeflateOptions, strToU8, Zip, ZipDeflate } from 'fflate';
 import { createCheckpoint } from '~/lib/async/checkpoint';
 import type { FileService } from '~/services/files';
 import { type ChunkHandler, readFileChunks, writeFileChunks } from './fileStreams';
 
 const MAX_SLICE_BYTE_COUNT = 64 * 1024;
-const TEXT_COMPRESSION_LEVEL = 1;
+// Compression runs on the JavaScript thread, so it uses the fastest level and a small hash table.
+const TEXT_OPTIONS: DeflateOptions = { level: 1, mem: 4 };
 // Java's ZipInputStream rejects stored entries with a data descriptor, but accepts level 0.
-const FILE_COMPRESSION_LEVEL = 0;
+const FILE_OPTIONS: DeflateOptions = { level: 0 };
 
 export type TextHandler = (text: string) => Promise<void>;
 
@@ -56,11 +57,11 @@ function createZipWriter(
 
   return {
     addTextEntry: (entryName, writeContent) =>
-      addEntry(new ZipDeflate(entryName, { level: TEXT_COMPRESSION_LEVEL }), (writeBytes) =>
+      addEntry(new ZipDeflate(entryName, TEXT_OPTIONS), (writeBytes) =>
         writeContent((text) => writeBytes(strToU8(text))),
       ),
     addFileEntry: (entryName, uri) =>
-      addEntry(new ZipDeflate(entryName, { level: FILE_COMPRESSION_LEVEL }), (writeBytes) =>
+      addEntry(new ZipDeflate(entryName, FILE_OPTIONS), (writeBytes) =>
         readFileChunks(files, uri, writeBytes),
       ),
     async writeDirectory() {

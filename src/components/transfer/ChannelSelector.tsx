@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useFeedback } from '~/hooks/useFeedback';
 import { useSetting, useUpdateSettings } from '~/hooks/useSettings';
+import { useSubmit } from '~/hooks/useSubmit';
 import { EXPORT_CHANNELS, type ExportChannel } from '~/lib/entities';
 import { useServices } from '~/services/context';
 import { Chip } from '../ui/Chip';
@@ -33,7 +34,7 @@ function ChannelTile({ channel, isSelected, onPress }: ChannelTileProps): ReactE
       aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}
-      className={`min-h-20 flex-1 items-center justify-center gap-0.5 rounded-2xl active:opacity-70 ${isSelected ? 'border-2 border-accent bg-accentTint p-[3px]' : 'border border-border bg-surface p-1'}`}
+      className={`min-h-[72px] flex-1 items-center justify-center gap-0.5 rounded-2xl active:opacity-70 ${isSelected ? 'border-2 border-accent bg-accentTint p-[3px]' : 'border border-border bg-surface p-1'}`}
     >
       <Icon name={CHANNEL_ICONS[channel]} size={26} color={color} />
       <Text
@@ -54,6 +55,7 @@ function DirectoryChip(): ReactElement | null {
   const { t } = useTranslation();
   const { sharedDirectory } = useServices();
   const { runWithRetry } = useFeedback();
+  const { submitTask } = useSubmit();
   const { pickDirectory } = useDestination();
   const directoryUri = useSetting('exportDirectoryUri');
   if (directoryUri === null) return null;
@@ -63,7 +65,7 @@ function DirectoryChip(): ReactElement | null {
         icon="folder-outline"
         label={t('transfer.directory', { name: sharedDirectory.getDirectoryName(directoryUri) })}
         trailingIcon="chevron-forward"
-        onPress={() => runWithRetry(pickDirectory)}
+        onPress={() => submitTask(() => runWithRetry(pickDirectory))}
       />
     </View>
   );

@@ -7,25 +7,22 @@ import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
 import { Spinner } from '../ui/Spinner';
-import { Text } from '../ui/Text';
+import { BAR_MAX_FONT_SCALE, Text } from '../ui/Text';
 import { ArchiveSummary } from './ArchiveSummary';
 import { ClientCard } from './ClientCard';
 import type { ServingState } from './transferState';
 import { type ServerState, useDownloadServer } from './useDownloadServer';
 
 function ServerAddress({ url }: { url: string }): ReactElement {
-  const { t } = useTranslation();
+  const textProps = { variant: 'header', maxFontSizeMultiplier: BAR_MAX_FONT_SCALE } as const;
   return (
-    <View className="mx-4 mt-3 gap-2 rounded-2xl bg-accentTint p-4">
-      <Text selectable variant="header" weight="regular" className="text-center">
+    <View className="mx-4 mt-3 rounded-2xl bg-accentTint px-2 py-4">
+      <Text selectable {...textProps} weight="regular" className="text-center">
         <Trans
           i18nKey="transfer.server.address"
           values={{ url }}
-          components={{ address: <Text variant="header" weight="bold" color="accent" /> }}
+          components={{ address: <Text {...textProps} weight="bold" color="accent" /> }}
         />
-      </Text>
-      <Text variant="metadata" color="secondary" className="text-center">
-        {t('transfer.server.hint')}
       </Text>
     </View>
   );
@@ -91,6 +88,11 @@ export function ServerSheet({ serving, onClose }: ServerSheetProps): ReactElemen
         {clients.length === 0 && <ArchiveSummary {...archive} warnings={warnings} />}
         <ServerStatus state={state} />
         <View className="gap-2 px-4 pt-3">
+          {server && clients.length === 0 && (
+            <Text variant="label" color="secondary" className="text-center">
+              {t('transfer.server.hint')}
+            </Text>
+          )}
           {clients.map((client) => (
             <ClientCard
               key={client.address}

@@ -1,23 +1,11 @@
 import { type LocalTime, toIsoString } from '../time/localTime';
+import { transliterateText } from '../transliterate';
 
 const MAX_STEM_LENGTH = 60;
-const TRANSLITERATIONS: Record<string, string> = {
-  ä: 'ae',
-  ö: 'oe',
-  ü: 'ue',
-  Ä: 'Ae',
-  Ö: 'Oe',
-  Ü: 'Ue',
-  ß: 'ss',
-  '×': 'x-',
-};
 
 /** Reduces `text` to ASCII letters, digits and hyphens. Returns `fallback` if nothing remains. */
 function toFileStem(text: string, fallback: string): string {
-  const stem = Array.from(text.normalize('NFC'), (letter) => TRANSLITERATIONS[letter] ?? letter)
-    .join('')
-    .normalize('NFKD')
-    .replace(/\p{M}/gu, '')
+  const stem = transliterateText(text.replaceAll('×', ' x '))
     .replace(/[^A-Za-z0-9]+/g, '-')
     .slice(0, MAX_STEM_LENGTH)
     .replace(/^-|-$/g, '');

@@ -37,6 +37,8 @@ function serializeData(name: string, value: AttributeValue | null): string {
 function serializeExtendedData({ find, attributeValues }: FindRow): string {
   return [
     serializeData('findId', find.id),
+    // GDAL replaces a placemark's name with the value of an attribute whose key is `name`.
+    serializeData('scientificName', find.scientificName),
     serializeData('individualCount', find.count),
     serializeData('occurrenceStatus', getOccurrenceStatus(find)),
     serializeData('accuracyM', roundAccuracy(find.accuracyM)),

@@ -1,16 +1,13 @@
 export const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8"?>\n';
 
-/** Characters that XML 1.0 forbids even as references: most controls and unpaired surrogates. */
-const FORBIDDEN_PATTERN = /[^\t\n\r\u0020-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;
+const ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' };
 
-/** Escapes `text` for XML or HTML content or a double-quoted attribute. */
+/** Markup, and what XML 1.0 forbids even as a reference: most controls and unpaired surrogates. */
+const UNSAFE_PATTERN = /[&<>"]|[^\t\n\r\u0020-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;
+
+/** Escapes `text` for XML or HTML content or attributes. A forbidden character becomes a space. */
 export function escapeXml(text: string): string {
-  return text
-    .replace(FORBIDDEN_PATTERN, ' ')
-    .replaceAll('&', '&amp;')
-    .replaceAll('<', '&lt;')
-    .replaceAll('>', '&gt;')
-    .replaceAll('"', '&quot;');
+  return text.replace(UNSAFE_PATTERN, (character) => ENTITIES[character] ?? ' ');
 }
 
 export function serializeElement(tagName: string, text: string): string {

@@ -1,3 +1,4 @@
+import { PAGE_SIZE } from '~/db/exportPages';
 import type { ExportScope } from '~/db/exportScope';
 import { de } from '~/i18n/locales/de';
 import { en } from '~/i18n/locales/en';
@@ -38,6 +39,13 @@ export interface ExportProgress extends Progress {
   stage: 'records' | 'photos';
 }
 
+function createRowReader<Row>(rows: Row[]): RowReader<Row> {
+  return async (onPage) => {
+    for (let startIndex = 0; startIndex < rows.length; startIndex += PAGE_SIZE)
+      await onPage(rows.slice(startIndex, startIndex + PAGE_SIZE));
+  };
+}
+
 async function addFile<Row>(
   zip: ZipWriter,
   format: FileFormat<Row>,
@@ -69,9 +77,9 @@ async function addRecordFiles(
 
   if (formats.includes('csv')) {
     await addTable('finds.csv', listFindColumns(attributeColumns, language), readFindRows);
-    await addTable('excursions.csv', EXCURSION_COLUMNS, (onPage) => onPage(excursions));
+    await addTable('excursions.csv', EXCURSION_COLUMNS, createRowReader(excursions));
     await addTable('measurements.csv', MEASUREMENT_COLUMNS, readMeasurementRows);
-    await addTable('attributes.csv', ATTRIBUTE_COLUMNS, (onPage) => onPage(attributeColumns));
+    await addTable('attributes.csv', ATTRIBUTE_COLUMNS, createRowReader(attributeColumns));
   }
   if (formats.includes('darwinCore')) {
     await addFile(zip, OCCURRENCE_FORMAT, readFindRows);
@@ -79,7 +87,7 @@ async function addRecordFiles(
   }
   if (formats.includes('kml')) await addFile(zip, createKmlFormat(title, labels), readFindRows);
   if (formats.includes('gpx')) await addFile(zip, createGpxFormat(title, labels), readFindRows);
-  if (photos.length > 0) await addTable('photos.csv', PHOTO_COLUMNS, (onPage) => onPage(photos));
+  if (photos.length > 0) await addTable('photos.csv', PHOTO_COLUMNS, createRowReader(photos));
 }
 
 /** Streams the export zip to `uri`. A photo whose file is missing is counted and left out. */

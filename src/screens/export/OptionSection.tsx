@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionCaption } from '~/components/ui/SectionCaption';
+import { View } from 'react-native';
 import { SwitchRow } from '~/components/ui/ToggleRow';
 import type { ExportCounts } from '~/db/exportScope';
 import { useLanguage } from '~/hooks/useLanguage';
@@ -16,8 +16,7 @@ export function OptionSection({ counts }: { counts: ExportCounts }): ReactElemen
   const updateSettings = useUpdateSettings();
   const { photoCount, photoByteCount } = counts;
   return (
-    <>
-      <SectionCaption title={t('export.optionsSection')} />
+    <View className="pt-2">
       <SwitchRow
         title={t('export.includePhotos')}
         description={joinDetails([
@@ -35,6 +34,6 @@ export function OptionSection({ counts }: { counts: ExportCounts }): ReactElemen
           updateSettings({ csvDialect: isChecked ? 'germanExcel' : 'standard' })
         }
       />
-    </>
+    </View>
   );
 }
