@@ -1,6 +1,6 @@
 import { getErrorMessage } from '../errors';
 
-export type RefusalReason = 'notBackup' | 'newerFormat' | 'truncated' | 'damaged' | 'unsafePath';
+type RefusalReason = 'notBackup' | 'newerFormat' | 'truncated' | 'damaged' | 'unsafePath';
 
 /** A file that cannot be restored. `reason` selects the message for the user. */
 export class InvalidBackupError extends Error {

@@ -1,10 +1,9 @@
 /** Type guards for JSON values. yup takes 20 times as long, which is minutes for 100,000 finds. */
+import { isCalendarDate, UUID_PATTERN } from '../attributes/attributeSchemas';
 import type { AttributeValue, AttributeValues } from '../entities';
 
 export type FieldRule<Value> = (value: unknown) => value is Value;
 
-const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
-const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 const MIN_TIMESTAMP_MS = Date.parse('0001-01-01T00:00:00Z');
 const MAX_TIMESTAMP_MS = Date.parse('9999-12-31T00:00:00Z');
 const MINUTES_PER_DAY = 24 * 60;
@@ -49,9 +48,8 @@ export function isUtcOffset(value: unknown): value is number {
   return isInteger(value) && Math.abs(value) < MINUTES_PER_DAY;
 }
 
-export function isCalendarDate(value: unknown): value is string {
-  if (!isText(value) || !CALENDAR_DATE_PATTERN.test(value)) return false;
-  return new Date(`${value}T00:00:00Z`).getUTCDate() === Number(value.slice(-2));
+export function isDateText(value: unknown): value is string {
+  return isText(value) && isCalendarDate(value);
 }
 
 export function isTextList(value: unknown): value is string[] {

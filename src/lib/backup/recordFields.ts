@@ -6,8 +6,8 @@ import {
   type FieldRule,
   isAttributeValues,
   isBoolean,
-  isCalendarDate,
   isCount,
+  isDateText,
   isId,
   isInteger,
   isLatitude,
@@ -49,7 +49,7 @@ export const RECORD_FIELDS: { [Type in RecordType]: FieldRules<BackupRecords[Typ
   excursions: {
     id: isId,
     name: isText,
-    date: isCalendarDate,
+    date: isDateText,
     observers: isText,
     templateId: isId,
     siteId: allowNull(isId),

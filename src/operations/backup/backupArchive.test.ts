@@ -1,6 +1,11 @@
 import { readFileSync, statSync, truncateSync, writeFileSync } from 'node:fs';
 import { strToU8 } from 'fflate';
-import { buildExcursion, buildFind, buildPhoto } from '../../../dev/records/builders';
+import {
+  buildAttribute,
+  buildExcursion,
+  buildFind,
+  buildPhoto,
+} from '../../../dev/records/builders';
 import {
   buildBackupFile,
   editZipEntries,
@@ -12,9 +17,11 @@ import { restoreBackup } from './restoreBackup';
 
 const FINDS_ENTRY = 'records/finds.jsonl';
 const photo = buildPhoto();
+const dateAttribute = buildAttribute({ type: 'date' });
 const records = {
   excursions: [buildExcursion()],
-  finds: [buildFind({ notes: 'Flowering' })],
+  finds: [buildFind({ notes: 'Flowering', values: { [dateAttribute.id]: '2027-05-01' } })],
+  attributes: [dateAttribute],
   photos: [photo],
 };
 
@@ -69,6 +76,7 @@ it.each<[string, string, FileEdit]>([
   ['an entry above its manifest size', 'damaged', setEntry(photo.fileUri, 'x'.repeat(1000))],
   ['a missing record', 'damaged', replaceText(FINDS_ENTRY, /.*\n/, '')],
   ['a line that is not JSON', 'damaged', replaceText(FINDS_ENTRY, '{', '')],
+  ['a date value in another format', 'damaged', replaceText(FINDS_ENTRY, '2027-05-01', '1.5.27')],
   ['a latitude of 91', 'damaged', replaceText(FINDS_ENTRY, '48.24731', '91')],
   ['a longitude without a latitude', 'damaged', replaceText(FINDS_ENTRY, '48.24731', 'null')],
   ['a find of an unknown excursion', 'damaged', replaceText(FINDS_ENTRY, '000e1"', '000e2"')],

@@ -16,7 +16,7 @@ import { writeZipFile, type ZipWriter } from '../zipWriter';
 
 type EntryByteCounts = Manifest['entryByteCounts'];
 
-export interface BackupResult {
+interface BackupResult {
   /** Photos whose record is in the backup, but whose file is missing on this phone. */
   missingPhotoCount: number;
 }

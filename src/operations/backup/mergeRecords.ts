@@ -23,6 +23,7 @@ import {
   replaceValueIds,
 } from './attributeConflicts';
 import type { BackupArchive } from './backupArchive';
+import { assertDateValues, readDateAttributeIds } from './dateValues';
 import type { RestorePlan } from './restorePlan';
 
 interface MergeContext {
@@ -44,6 +45,14 @@ function mergeType<Type extends RecordType>(
   });
 }
 
+async function mergeFinds(context: MergeContext): Promise<void> {
+  const dateAttributeIds = await readDateAttributeIds(context.archive);
+  await mergeType(context, 'finds', selectNewer, (find) => {
+    assertDateValues(find, dateAttributeIds);
+    return replaceValueIds(find, context.copyIds);
+  });
+}
+
 /** An excursion that was active during the backup ends with its last find. */
 async function mergeExcursionsAndFinds(context: MergeContext): Promise<void> {
   const activeExcursions: Excursion[] = [];
@@ -51,7 +60,7 @@ async function mergeExcursionsAndFinds(context: MergeContext): Promise<void> {
     if (isActiveExcursion(restored)) activeExcursions.push(restored);
     return mergeExcursion(local, restored);
   });
-  await mergeType(context, 'finds', selectNewer, (find) => replaceValueIds(find, context.copyIds));
+  await mergeFinds(context);
   for (const excursion of activeExcursions) await endAtLastFind(context.transaction, excursion);
 }
 

@@ -9,7 +9,7 @@ import type { BackupArchive } from './backupArchive';
 /** A record and its indexes take about the size of its JSON, in the database and in its log. */
 const DATABASE_BYTES_PER_JSON_BYTE = 2;
 
-export interface PlannedPhotoFile {
+interface PlannedPhotoFile {
   /** Where this phone keeps, or will keep, the photo's file. */
   relativePath: string;
   /** `verify`: the phone has the file already. `skip`: the backup lacks it. */

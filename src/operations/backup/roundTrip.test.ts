@@ -1,5 +1,11 @@
 import fc from 'fast-check';
-import { ATTRIBUTE_TYPES, BASIC_TEMPLATE_ID, ORGANISM_GROUPS } from '~/lib/entities';
+import {
+  type Attribute,
+  ATTRIBUTE_TYPES,
+  type AttributeValues,
+  BASIC_TEMPLATE_ID,
+  ORGANISM_GROUPS,
+} from '~/lib/entities';
 import * as builders from '../../../dev/records/builders';
 import type { RecordSet } from '../../../dev/records/recordSet';
 import {
@@ -34,6 +40,21 @@ function generateList<Entity extends { id: string }>(
 
 function pickId(records: { id: string }[]) {
   return fc.constantFrom(...records.map((record) => record.id));
+}
+
+function generateValues(attributes: Attribute[]) {
+  const valuesByType = {
+    text,
+    choice: text,
+    number: generateNumber(1e21),
+    integer: fc.maxSafeInteger(),
+    boolean: fc.boolean(),
+    date: fc.constantFrom('2027-05-15', '2028-02-29'),
+  };
+  const fields = attributes.map((attribute) => [attribute.id, valuesByType[attribute.type]]);
+  return fc.record(Object.fromEntries(fields), {
+    requiredKeys: [],
+  }) as fc.Arbitrary<AttributeValues>;
 }
 
 const coordinates = { lat: generateNumber(90), lon: generateNumber(180) };
@@ -77,7 +98,7 @@ const recordSet = fc.gen().map((generate): RecordSet => {
     observedAt: timestamp,
     utcOffsetMinutes,
     count: fc.option(fc.nat()),
-    values: fc.dictionary(pickId(attributes), fc.oneof(text, fc.boolean(), generateNumber(1e21))),
+    values: generateValues(attributes),
     notes: text,
   };
   const noPosition = { lat: fc.constant(null), lon: fc.constant(null) };
