@@ -100,6 +100,10 @@ describe('the suggested delimiter and header row', () => {
       mapping: { scientificName: 0 },
     });
   });
+
+  it('split a file in which no name is recognized', () => {
+    expect(suggestFormatOfLines('Genera', 'A;B', 'Bellis;Daisy').delimiter).toBe(';');
+  });
 });
 
 describe('applyFormatChange', () => {

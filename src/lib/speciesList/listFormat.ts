@@ -14,8 +14,8 @@ export const DELIMITERS = [
 ] as const;
 
 const SAMPLE_ROW_COUNT = 100;
-/** Breaks a tie between delimiters in favour of one that occurs in the header row. */
-const SPLIT_HEADER_SCORE = 0.001;
+/** Breaks a tie between delimiters in favour of one that yields several columns. */
+const MULTIPLE_COLUMNS_SCORE = 0.001;
 const DELIMITER_DECLARATION_PATTERN = /^"?sep=(.)/i;
 
 /** The first bytes of a file. */
@@ -77,9 +77,11 @@ function suggestLayout(
   const candidates = delimiters.map((delimiter) => {
     const table = parseSampleTable(sample, delimiter);
     const { score, headerRowNumber, mapping } = suggestHeaderRow(table);
-    const isHeaderSplit = (table[headerRowNumber - 1]?.length ?? 0) > 1;
+    // Authors contain commas, so only the header can show that a comma separates columns.
+    const rows = delimiter === ',' ? table.slice(0, headerRowNumber).slice(-1) : table;
+    const hasMultipleColumns = rows.filter((cells) => cells.length > 1).length > rows.length / 2;
     return {
-      score: score + (isHeaderSplit ? SPLIT_HEADER_SCORE : 0),
+      score: score + (hasMultipleColumns ? MULTIPLE_COLUMNS_SCORE : 0),
       layout: { delimiter, headerRowNumber, mapping },
     };
   });

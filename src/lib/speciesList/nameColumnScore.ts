@@ -23,7 +23,7 @@ const HEADER_RULES: Partial<Record<HeaderKind, HeaderRule>> = {
   name: { score: 1, requiredPattern: LOWERCASE_SECOND_WORD_PATTERN },
   verbatimName: { score: 0.5, requiredPattern: BINOMIAL_PATTERN },
   genus: { score: 0.5 },
-  acceptedName: { score: 0, requiredPattern: BINOMIAL_PATTERN },
+  acceptedName: { score: 0.4, requiredPattern: BINOMIAL_PATTERN },
   unknown: { score: 0, requiredPattern: LATIN_BINOMIAL_PATTERN },
 };
 

@@ -35,7 +35,7 @@ export function DatabaseList({ storage }: { storage: TaxonStorage }): ReactEleme
       <ImportJobCard />
       <SectionCaption title={t('databases.importedSection')} />
       <DatabaseRows databases={[...imported.data].reverse()} onDelete={deleteDatabase} />
-      {imported.data.length === 0 && (
+      {imported.data.length === 0 && jobStatus !== 'running' && (
         <ListRow
           leading={<IconTile icon="document-text-outline" tone="secondary" />}
           title={t('databases.emptyTitle')}

@@ -1,20 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { IconName } from '~/components/ui/Icon';
+import { TaxonTile } from '~/components/taxa/TaxonTile';
 import { IconButton } from '~/components/ui/IconButton';
 import { IconTile } from '~/components/ui/IconTile';
 import { ListRow } from '~/components/ui/ListRow';
-import type { Tone } from '~/components/ui/theme';
-import { type DatabaseKind, getDatabaseName, type TaxonDatabase } from '~/lib/taxa/checklist';
+import { ORGANISM_GROUPS } from '~/lib/entities';
+import { getDatabaseName, type TaxonDatabase } from '~/lib/taxa/checklist';
 import { joinDetails } from '~/lib/text';
 
-const TILES: Record<DatabaseKind, { icon: IconName; tone: Tone }> = {
-  imported: { icon: 'document-text-outline', tone: 'accent' },
-  world: { icon: 'earth-outline', tone: 'info' },
-  regional: { icon: 'leaf-outline', tone: 'success' },
-  section: { icon: 'pie-chart-outline', tone: 'info' },
-};
+function DatabaseTile({ id, kind }: Pick<TaxonDatabase, 'id' | 'kind'>): ReactElement {
+  if (kind === 'imported') return <IconTile icon="document-text-outline" />;
+  if (kind === 'world') return <IconTile icon="earth-outline" tone="info" />;
+  if (kind === 'regional') return <IconTile icon="leaf-outline" tone="success" />;
+  const organismGroup = ORGANISM_GROUPS.find((group) => group === id) ?? null;
+  return <TaxonTile taxon={{ nameStatus: 'verified', kingdom: '', organismGroup }} />;
+}
 
 interface DatabaseRowsProps {
   databases: readonly TaxonDatabase[];
@@ -27,7 +28,7 @@ export function DatabaseRows({ databases, onDelete }: DatabaseRowsProps): ReactE
   return databases.map((database) => (
     <View key={database.id} testID="database">
       <ListRow
-        leading={<IconTile {...TILES[database.kind]} />}
+        leading={<DatabaseTile id={database.id} kind={database.kind} />}
         title={getDatabaseName(database, t)}
         description={joinDetails([
           t('databases.records', { count: database.recordCount }),

@@ -33,7 +33,7 @@ function Card({ icon, title, onDismiss, children }: CardProps): ReactElement {
     >
       <View className="flex-row items-center gap-2">
         {icon}
-        <Text weight="semibold" aria-live="polite" className="flex-1">
+        <Text weight="semibold" className="min-w-0 flex-1">
           {title}
         </Text>
         {onDismiss && (
