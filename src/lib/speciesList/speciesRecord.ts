@@ -2,9 +2,8 @@ import { splitAuthorCitation } from './authorCitation';
 import { appendEpithet, normalizeCell, replaceUnderscores } from './cellText';
 import { normalizeKingdom, normalizeRank } from './classification';
 
-export const MAPPED_FIELDS = [
-  'scientificName',
-  'epithet',
+/** The fields that describe a name without being part of it. */
+export const DETAIL_FIELDS = [
   'author',
   'rank',
   'family',
@@ -12,6 +11,8 @@ export const MAPPED_FIELDS = [
   'acceptedName',
   'vernacular',
 ] as const;
+
+export const MAPPED_FIELDS = ['scientificName', 'epithet', ...DETAIL_FIELDS] as const;
 
 export type MappedField = (typeof MAPPED_FIELDS)[number];
 

@@ -1,7 +1,7 @@
 import { appendEpithet, replaceUnderscores } from './cellText';
 import { classifyHeader, type HeaderKind } from './headerVocabulary';
 import { hasMostlyLatinNames, matchesMostValues, scoreNameColumn } from './nameColumnScore';
-import type { ColumnMapping, MappedField } from './speciesRecord';
+import { type ColumnMapping, DETAIL_FIELDS, type MappedField } from './speciesRecord';
 
 const NUMBER_OR_FLAG_PATTERN = /^([\d.,+-]+|true|false|yes|no|wahr|falsch|ja|nein|[xyjn])$/i;
 const EPITHET_PATTERN = /^(× ?)?[a-z]/;
@@ -9,14 +9,6 @@ const CAPITALIZED_WORD_PATTERN = /^\p{Lu}\p{Ll}[^_]*$/u;
 const SINGLE_WORD_PATTERN = /^[^ _]+$/;
 /** Keeps a column without values as the last resort, for a file whose first rows are empty. */
 const MIN_FILL_RATIO = 0.01;
-const HEADER_FIELDS = [
-  'author',
-  'rank',
-  'family',
-  'kingdom',
-  'acceptedName',
-  'vernacular',
-] as const;
 
 /** Rows of cells that have passed `normalizeCell`. */
 export type CellTable = readonly (readonly string[])[];
@@ -123,7 +115,7 @@ export function suggestMapping(headers: readonly string[], dataRows: CellTable):
       .map((column) => suggestNameColumn(column, epithetColumn)),
   );
   const otherColumns = columns.filter((column) => column.index !== name?.mapping.scientificName);
-  const otherEntries = HEADER_FIELDS.flatMap((field) => {
+  const otherEntries = DETAIL_FIELDS.flatMap((field) => {
     const column = findFieldColumn(otherColumns, field);
     return column ? [[field, column.index] as const] : [];
   });
