@@ -92,6 +92,24 @@ test('dragging reorders attributes, and closing asks before the order is lost', 
   await expect(app.getByTestId('attribute')).toHaveText([/Trap/, /Host/, /Soil/]);
 });
 
+test('repeated drags land on the target row in a scrolled list', async ({ app }) => {
+  const labels = [...'ABCDEFGHIJKL'].map((letter) => ({ label: `Trap ${letter}` }));
+  await app.insertRecords({ attributes: buildAttributes(...labels) });
+  await app.openMenuEntry('Templates');
+  await openTemplate(app, 'Basic find');
+  await expect(app.getByTestId('attribute')).toHaveCount(12);
+  await dragAttribute(app, 0, 2);
+  await app.getButton('Add attribute').scrollIntoViewIfNeeded();
+
+  await dragAttribute(app, 7, 9);
+  await dragAttribute(app, 8, 6);
+  await app.pressButton('Save');
+
+  await expect(app.getByTestId('template')).toContainText('Version 2');
+  const { attributes } = await app.readRecords();
+  expect(attributes.map(({ order }) => order)).toEqual([2, 0, 1, 3, 4, 5, 7, 9, 8, 6, 10, 11]);
+});
+
 test('adding the key of a deleted attribute restores it with its values', async ({ app }) => {
   const attributes = buildAttributes({ label: 'Höhe', key: 'hoehe', type: 'number' });
   const finds = [buildFind({ values: { [attributes[0]!.id]: 12 } })];

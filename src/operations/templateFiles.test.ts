@@ -29,7 +29,7 @@ const attributeArbitrary = fc.constantFrom(...ATTRIBUTE_TYPES).chain((type) => {
   return fc.record({
     type: fc.constant(type),
     label: textArbitrary,
-    key: fc.stringMatching(/^[a-z0-9_]{1,20}$/),
+    key: fc.string({ unit: fc.constantFrom(...'abz019_'), minLength: 1 }),
     required: fc.boolean(),
     options: fc.uniqueArray(textArbitrary, { minLength: 1 }),
     unit: fc.option(textArbitrary),
