@@ -153,7 +153,7 @@ test('a newer file asks before it updates, and a damaged one changes nothing', a
   await importTemplateFile(app, buildFile(3).slice(0, -1));
 
   await expect(app.getText('This file is damaged')).toBeVisible();
-  await expect(app.getByTestId('template')).toHaveText([/Basic find/, /Trees.*Version 2/]);
+  await expect(app.getByTestId('template')).toHaveText([/Basic find/, /Trees.*Version\s2/]);
 });
 
 test('deleting the default template makes the built-in one the default', async ({ app }) => {

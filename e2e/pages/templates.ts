@@ -23,9 +23,12 @@ export async function runTemplateAction(app: PreviewApp, name: string, action: s
   await app.pressDialogButton(action);
 }
 
-export async function importTemplateFile(app: PreviewApp, content: string) {
-  const file = { name: 'template.json', mimeType: 'application/json' };
-  await app.pickFile('Import template', { ...file, buffer: Buffer.from(content) });
+export function buildTemplateUpload(content: string) {
+  return { name: 'template.json', mimeType: 'application/json', buffer: Buffer.from(content) };
+}
+
+export function importTemplateFile(app: PreviewApp, content: string) {
+  return app.pickFile('Import template', buildTemplateUpload(content));
 }
 
 /** Drags the attribute at `fromIndex` by its handle onto the one at `toIndex`. */

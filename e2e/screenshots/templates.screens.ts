@@ -1,7 +1,9 @@
+import type { FileChooser } from '@playwright/test';
 import { buildExcursion, buildFind, buildTemplate, TEMPLATE_ID } from '../../dev/records/builders';
 import { createId } from '../../src/lib/ids';
 import {
   buildAttributes,
+  buildTemplateUpload,
   getChip,
   importTemplateFile,
   openTemplate,
@@ -86,13 +88,12 @@ test('template list', async ({ app }) => {
     ['update', 'm'],
     ['conflict', 'cm'],
   ]) {
-    await importTemplateFile(
-      app,
-      JSON.stringify({ ...file, attributes: [{ ...records.attributes[1], unit }] }),
-    );
-    await app.getDialog().waitFor();
-    await captureScreen(app, `templates-import-${name}`);
-    await app.pressDialogButton('Cancel');
+    const attributes = [{ ...records.attributes[1], unit }];
+    const upload = buildTemplateUpload(JSON.stringify({ ...file, attributes }));
+    const chooseFile = (chooser: FileChooser) => chooser.setFiles(upload);
+    app.page.on('filechooser', chooseFile);
+    await captureDialog(app, `templates-import-${name}`, app.getButton('Import template'));
+    app.page.off('filechooser', chooseFile);
   }
   for (const databaseReads of ['failing', 'pending'] as const) {
     await app.pressButton('Back');

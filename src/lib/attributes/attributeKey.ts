@@ -1,4 +1,4 @@
-import { transliterateText } from '../transliteration';
+import { transliterateText } from '../transliterate';
 import { MAX_KEY_LENGTH } from './attributeSchemas';
 
 /** Derives a key from `label`. Returns the empty string if `label` has no Latin letter or digit. */

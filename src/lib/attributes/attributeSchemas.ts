@@ -37,7 +37,7 @@ export function isCalendarDate(text = ''): boolean {
 }
 
 function createTextSchema(maxLength: number): StringSchema {
-  return string().trim('invalid').max(maxLength, 'tooLong');
+  return string().trim('untrimmed').max(maxLength, 'tooLong');
 }
 
 function createNumberSchema(type: AttributeType): NumberSchema {

@@ -6,6 +6,7 @@ const VIOLATION_CODES = [
   'invalid',
   'required',
   'tooLong',
+  'untrimmed',
   'keyFormat',
   'duplicateKey',
   'duplicateId',

@@ -8,6 +8,7 @@ import { useFieldScroll } from '~/components/attributes/useFieldScroll';
 import { FindPhotoField } from '~/components/photos/FindPhotoField';
 import { PositionField } from '~/components/position/PositionField';
 import { Button } from '~/components/ui/Button';
+import { ButtonPair } from '~/components/ui/ButtonPair';
 import { FormScreen } from '~/components/ui/FormScreen';
 import { TextField } from '~/components/ui/TextField';
 import { parseCount } from '~/lib/finds/findDraft';
@@ -37,19 +38,13 @@ export function FindForm({ data, onOpenFind }: FindFormProps): ReactElement {
   const { draft, isValidated, updateDraft } = form;
 
   const footer = (
-    <View className="flex-row gap-2">
-      <Button
-        variant="tinted"
-        label={t('find.saveAndNext')}
-        onPress={form.saveAndOpenNext}
-        className="flex-auto"
-      />
-      <Button
-        label={t(form.saveError === null ? 'common.save' : 'common.retry')}
-        onPress={form.saveAndClose}
-        className="min-w-[36%] flex-auto"
-      />
-    </View>
+    <ButtonPair
+      secondary={{ label: t('find.saveAndNext'), onPress: form.saveAndOpenNext }}
+      primary={{
+        label: t(form.saveError === null ? 'common.save' : 'common.retry'),
+        onPress: form.saveAndClose,
+      }}
+    />
   );
   return (
     <FormScreen

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFieldScroll } from '~/components/attributes/useFieldScroll';
 import { Button } from '~/components/ui/Button';
+import { ButtonPair } from '~/components/ui/ButtonPair';
 import { Chip } from '~/components/ui/Chip';
 import { FormField } from '~/components/ui/FormField';
 import { FormScreen } from '~/components/ui/FormScreen';
@@ -10,7 +11,6 @@ import { Notice } from '~/components/ui/Notice';
 import { listAttributePresets } from '~/lib/attributes/attributePresets';
 import type { RootScreenProps } from '~/navigation/types';
 import { AttributeEditorFields, TEXT_FIELD_NAMES } from './AttributeEditorFields';
-import { ButtonPair } from './ButtonPair';
 import { TemplateErrorNotice } from './TemplateErrorNotice';
 import { type AttributeEditor, useAttributeEditor } from './useAttributeEditor';
 

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ButtonPair } from '~/components/ui/ButtonPair';
 import { QueryView } from '~/components/ui/QueryView';
 import { Screen } from '~/components/ui/Screen';
 import { TextField } from '~/components/ui/TextField';
 import { useQuery } from '~/hooks/useQuery';
 import type { RootScreenProps } from '~/navigation/types';
 import { AttributeList, type AttributeListView } from './AttributeList';
-import { ButtonPair } from './ButtonPair';
 import { TemplateErrorNotice } from './TemplateErrorNotice';
 import {
   loadTemplateEditor,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button, type ButtonProps } from '~/components/ui/Button';
+import { Button, type ButtonProps } from './Button';
 
 interface ButtonPairProps {
   secondary: ButtonProps;
