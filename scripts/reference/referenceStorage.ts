@@ -1,26 +1,29 @@
+import { constants, copyFileSync } from 'node:fs';
 import path from 'node:path';
-import { createDatabase } from '~/db/connection';
-import { openImportedDatabase, type TaxonStorage } from '~/db/taxa/schema';
+import { openImportedDatabase, openReferenceDatabase, type TaxonStorage } from '~/db/taxa/schema';
 import { openNodeConnection } from '../../dev/node/sqlite';
+import { withTemporaryDirectory } from '../../dev/node/temporaryDirectory';
 import { REFERENCE_DIRECTORY, REFERENCE_FILE_NAME } from './referenceFiles';
 
-/** Runs `task` on the built `reference.db` in `directory`, with no imported lists. */
-export async function withReferenceStorage<Result>(
+/**
+ * Runs `task` on the built `reference.db`, with no imported lists. Like the app, it opens a copy
+ * of its own, because the connection locks the file.
+ */
+export function withReferenceStorage<Result>(
   task: (storage: TaxonStorage) => Promise<Result>,
-  directory: string = REFERENCE_DIRECTORY,
+  referenceDirectory: string = REFERENCE_DIRECTORY,
 ): Promise<Result> {
-  const connection = openNodeConnection(path.join(directory, REFERENCE_FILE_NAME), {
-    readOnly: true,
+  return withTemporaryDirectory(async (directory) => {
+    const copyPath = path.join(directory, REFERENCE_FILE_NAME);
+    const sourcePath = path.join(referenceDirectory, REFERENCE_FILE_NAME);
+    copyFileSync(sourcePath, copyPath, constants.COPYFILE_FICLONE);
+    const reference = await openReferenceDatabase(openNodeConnection(copyPath));
+    const imported = await openImportedDatabase({ openConnection: async () => openNodeConnection(':memory:') });
+    try {
+      return await task({ reference, imported });
+    } finally {
+      await imported.close();
+      await reference.close();
+    }
   });
-  // The Node driver locks the whole file for each read, so parallel commands must wait.
-  await connection.executeScript('PRAGMA busy_timeout = 30000');
-  const imported = await openImportedDatabase({
-    openConnection: async () => openNodeConnection(':memory:'),
-  });
-  try {
-    return await task({ reference: createDatabase(connection), imported });
-  } finally {
-    await imported.close();
-    await connection.close();
-  }
 }

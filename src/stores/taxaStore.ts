@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
-import { createDatabase, type Database } from '~/db/connection';
-import { openImportedDatabase, type TaxonStorage } from '~/db/taxa/schema';
+import type { Database } from '~/db/connection';
+import { openImportedDatabase, openReferenceDatabase, type TaxonStorage } from '~/db/taxa/schema';
 import { deleteIncompleteDatabases } from '~/db/taxa/taxonDatabases';
 import type { Services } from '~/services/services';
 
@@ -28,7 +28,7 @@ export function createTaxaStore({
       if (get().status !== 'closed' && get().status !== 'failed') return;
       set({ status: 'opening', error: null });
       try {
-        reference ??= createDatabase(
+        reference ??= await openReferenceDatabase(
           await referenceDatabase.openConnection(() => set({ status: 'installing' })),
         );
         const imported = await openImportedDatabase(sqlite);

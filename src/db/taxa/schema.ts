@@ -1,5 +1,5 @@
-import type { SqliteService } from '~/services/sqlite';
-import type { Database } from '../connection';
+import type { SqliteConnection, SqliteService } from '~/services/sqlite';
+import { createDatabase, type Database } from '../connection';
 import { openMigratedDatabase } from '../openMigratedDatabase';
 
 /**
@@ -60,6 +60,13 @@ CREATE TABLE terms (
 ) STRICT, WITHOUT ROWID;
 `;
 
+// Nothing else opens the file, so one lock serves all queries. The cache holds 32 MB.
+const REFERENCE_PRAGMAS = `
+  PRAGMA query_only = ON;
+  PRAGMA locking_mode = EXCLUSIVE;
+  PRAGMA cache_size = -32000;
+`;
+
 /** The two open files that hold names. */
 export interface TaxonStorage {
   reference: Database;
@@ -68,4 +75,9 @@ export interface TaxonStorage {
 
 export function openImportedDatabase(sqlite: SqliteService): Promise<Database> {
   return openMigratedDatabase(sqlite, 'imported.db', [TAXA_SCHEMA]);
+}
+
+export async function openReferenceDatabase(connection: SqliteConnection): Promise<Database> {
+  await connection.executeScript(REFERENCE_PRAGMAS);
+  return createDatabase(connection);
 }
