@@ -18,7 +18,9 @@ export function withReferenceStorage<Result>(
     const sourcePath = path.join(referenceDirectory, REFERENCE_FILE_NAME);
     copyFileSync(sourcePath, copyPath, constants.COPYFILE_FICLONE);
     const reference = await openReferenceDatabase(openNodeConnection(copyPath));
-    const imported = await openImportedDatabase({ openConnection: async () => openNodeConnection(':memory:') });
+    const imported = await openImportedDatabase({
+      openConnection: async () => openNodeConnection(':memory:'),
+    });
     try {
       return await task({ reference, imported });
     } finally {

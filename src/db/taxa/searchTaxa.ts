@@ -19,7 +19,7 @@ const MAX_SPELLING_COUNT = 8;
 
 /** A name can match in several databases and by several terms. */
 const MATCH_LIMITS: MatchLimits = { perScan: 2 * MAX_NAME_COUNT, total: 3 * MAX_NAME_COUNT };
-const SPELLING_LIMITS: MatchLimits = { perScan: 400, total: 1_500 };
+const SPELLING_LIMITS: MatchLimits = { perScan: 150, total: 1_200 };
 
 export interface SearchRequest {
   text: string;

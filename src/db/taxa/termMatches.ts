@@ -1,7 +1,12 @@
 import { ORGANISM_GROUPS } from '~/lib/entities';
 import type { TermMatch } from '~/lib/taxa/nameMatches';
 import { PRIORITIES, TERM_KINDS } from '~/lib/taxa/searchTerms';
-import { isVernacularKind, MATCH_TYPES, type TermScan } from '~/lib/taxa/termScan';
+import {
+  getWordUpperBound,
+  isVernacularKind,
+  MATCH_TYPES,
+  type TermScan,
+} from '~/lib/taxa/termScan';
 import { JOIN_TERM_NAMES, type SearchScope } from './searchScope';
 
 type MatchRow = Omit<TermMatch, 'kind' | 'isExact'> & { scanIndex: number };
@@ -34,25 +39,25 @@ function getTierSql({ matchType }: TermScan): string {
   return matchType === 'weak' ? `max(priority, ${PRIORITIES.base - 1})` : 'priority';
 }
 
-/**
- * Scientific names come in index order, so SQLite merges the segments and stops at `limit`.
- * The far fewer vernacular names are sorted by length: common species have the shortest.
- */
 function getScanSql(scope: SearchScope, scan: TermScan, limit: number, bindText: BindText): string {
+  const segmentIds = scope.segments.filter(({ isSelected }) => isSelected).map(({ id }) => id);
   const isVernacular = isVernacularKind(scan.kind);
   const isWholeWord =
-    scan.kind === 'vernacularSuffix' ? '0' : `term < ${bindText(`${scan.lowerBound}!`)}`;
-  const conditionSql = getConditionSql(scope, scan, bindText);
-  const segmentQueries = scope.segments
-    .filter(({ isSelected }) => isSelected)
-    .map(
-      ({ id }) => `
-      SELECT priority, term, segmentId, nameId,
-        ${isWholeWord} AS isWholeWord, ${isVernacular ? 'length(term)' : '0'} AS termLength
-      FROM terms WHERE segmentId = ${id} AND ${conditionSql}`,
-    );
-  const order = isVernacular ? 'priority, isWholeWord DESC, termLength, term' : 'priority, term';
-  return `${segmentQueries.join(' UNION ALL ')} ORDER BY ${order} LIMIT ${limit}`;
+    scan.kind === 'vernacularSuffix'
+      ? '0'
+      : `term < ${bindText(getWordUpperBound(scan.lowerBound))}`;
+  const selectSql = `
+    SELECT priority, term, segmentId, nameId,
+      ${isWholeWord} AS isWholeWord, ${isVernacular ? 'length(term)' : '0'} AS termLength
+    FROM terms WHERE ${getConditionSql(scope, scan, bindText)}`;
+  // These ranges are small enough to sort. Common species have the shortest vernacular names.
+  if (isVernacular || scan.matchType === 'exact') {
+    return `${selectSql} AND segmentId IN (${segmentIds.join()})
+      ORDER BY priority, isWholeWord DESC, termLength LIMIT ${limit}`;
+  }
+  // SQLite merges the segments in index order and stops at `limit`.
+  const segmentQueries = segmentIds.map((id) => `${selectSql} AND segmentId = ${id}`);
+  return `${segmentQueries.join(' UNION ALL ')} ORDER BY priority, term LIMIT ${limit}`;
 }
 
 /** Runs `scans` in one statement, and returns the best matches in ranking order. */

@@ -2,7 +2,7 @@ import { distance as getEditDistance } from 'fastest-levenshtein';
 import { getNameKey, getVernacularKey, splitWords } from './nameKeys';
 import type { TermMatch } from './nameMatches';
 import { PRIORITIES, SPECIES_PRIORITIES, type TermKind } from './searchTerms';
-import { createPrefixScan, type TermScan, toWordPattern } from './termScan';
+import { createPrefixScan, isVernacularKind, type TermScan, toWordPattern } from './termScan';
 
 const MIN_KEY_LENGTH = 4;
 const MAX_EDIT_DISTANCE = 3;
@@ -20,13 +20,16 @@ function getBinomialWords(text: string): string[] {
 /** A single typing error leaves the first or the second half of `word` intact. */
 function planWordScans(kind: TermKind, word: string): TermScan[] {
   const halfLength = Math.max(2, Math.floor((word.length - 1) / 2));
-  const secondHalfScan = createPrefixScan(kind, word.charAt(0), [`*${word.slice(-halfLength)}*`]);
-  // The range of one letter is too large to scan among the names of the base priority.
-  const priorities = SPECIES_PRIORITIES.filter((priority) => priority !== PRIORITIES.base);
+  const firstHalfScan = createPrefixScan(kind, word.slice(0, halfLength));
+  const patterns = [`*${word.slice(-halfLength)}*`];
+  const secondHalfScan = createPrefixScan(kind, word.charAt(0), patterns);
+  if (isVernacularKind(kind)) return [firstHalfScan, secondHalfScan];
+  // Among the names of the base priority, the range of one letter is too large to scan.
+  const notablePriorities = SPECIES_PRIORITIES.filter((priority) => priority !== PRIORITIES.base);
   return [
-    createPrefixScan(kind, word.slice(0, halfLength)),
-    createPrefixScan(kind, word.slice(0, 2), [...secondHalfScan.patterns]),
-    { ...secondHalfScan, priorities },
+    firstHalfScan,
+    { ...secondHalfScan, priorities: notablePriorities },
+    { ...createPrefixScan(kind, word.slice(0, 2), patterns), priorities: [PRIORITIES.base] },
   ];
 }
 

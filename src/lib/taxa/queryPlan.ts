@@ -46,10 +46,12 @@ function planVernacularScans(words: readonly string[]): TermScan[] {
   const key = getVernacularKey(words);
   const wordKeys = words.map((word) => getVernacularKey([word]));
   const [firstKey = ''] = wordKeys;
+  // A single letter abbreviates a genus, and its range would hold a tenth of all vernacular names.
+  const prefix = firstKey.length > 1 ? firstKey : key;
   const patterns = [toWordPattern(wordKeys), toWordPattern([key])];
   const scans = [
-    createPrefixScan('vernacularName', firstKey, patterns),
-    createPrefixScan('vernacularWord', firstKey, patterns),
+    createPrefixScan('vernacularName', prefix, patterns),
+    createPrefixScan('vernacularWord', prefix, patterns),
     ...(key.length >= MIN_SUFFIX_LENGTH ? [createPrefixScan('vernacularSuffix', key)] : []),
   ];
   // `par cae` abbreviates Parus caeruleus far more often than the Paraguay Caiman Lizard.

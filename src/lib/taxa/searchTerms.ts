@@ -43,6 +43,9 @@ export const PRIORITIES = {
 export const SPECIES_PRIORITIES: readonly number[] = Object.values(PRIORITIES);
 export const INFRASPECIFIC_PRIORITIES = SPECIES_PRIORITIES.map((priority) => priority + 1);
 export const ALL_PRIORITIES = [...SPECIES_PRIORITIES, ...INFRASPECIFIC_PRIORITIES];
+export const VERNACULAR_PRIORITIES = ALL_PRIORITIES.filter(
+  (priority) => priority < PRIORITIES.listedName,
+);
 
 type NamedTaxon = Pick<ChecklistName, 'scientificName' | 'vernacularDe' | 'vernacularEn'>;
 

@@ -1,4 +1,9 @@
-import { ALL_PRIORITIES, type SearchTerm, type TermKind } from './searchTerms';
+import {
+  ALL_PRIORITIES,
+  type SearchTerm,
+  type TermKind,
+  VERNACULAR_PRIORITIES,
+} from './searchTerms';
 
 /**
  * How a scan reads the query. Of two matches with one priority, the earlier type ranks first.
@@ -32,14 +37,18 @@ export function createPrefixScan(kind: TermKind, prefix: string, patterns = ['*'
     lowerBound: prefix,
     upperBound: prefix + MAX_CHARACTER,
     patterns,
-    priorities: ALL_PRIORITIES,
+    priorities: isVernacularKind(kind) ? VERNACULAR_PRIORITIES : ALL_PRIORITIES,
     matchType: isVernacularKind(kind) ? 'vernacular' : 'scientific',
   };
 }
 
+/** Returns the bound of the terms whose first word is `word`. `!` follows the space in ASCII. */
+export function getWordUpperBound(word: string): string {
+  return `${word}!`;
+}
+
 export function createExactScan(kind: 'scientificName' | 'vernacularName', key: string): TermScan {
-  // A vernacular term can continue with a space, and `!` is the character after the space.
-  const upperBound = key + (kind === 'scientificName' ? ' ' : '!');
+  const upperBound = kind === 'scientificName' ? `${key} ` : getWordUpperBound(key);
   return { ...createPrefixScan(kind, key), upperBound, matchType: 'exact' };
 }
 
