@@ -5,6 +5,7 @@ import { PRIORITIES, SPECIES_PRIORITIES, type TermKind } from './searchTerms';
 import { createPrefixScan, isVernacularKind, type TermScan, toWordPattern } from './termScan';
 
 const MIN_KEY_LENGTH = 4;
+const MIN_BASE_PREFIX_LENGTH = 3;
 const MAX_EDIT_DISTANCE = 3;
 const CHARACTERS_PER_EDIT = 4;
 
@@ -17,19 +18,19 @@ function getBinomialWords(text: string): string[] {
   return getNameKey(text).split(' ').slice(0, 2);
 }
 
+/** A short prefix has too many names of the base priority to scan them on every keystroke. */
+function createCandidateScan(kind: TermKind, prefix: string, pattern = '*'): TermScan {
+  const scan = createPrefixScan(kind, prefix, [pattern]);
+  if (prefix.length >= MIN_BASE_PREFIX_LENGTH) return scan;
+  return { ...scan, priorities: scan.priorities.filter((priority) => priority < PRIORITIES.base) };
+}
+
 /** A single typing error leaves the first or the second half of `word` intact. */
 function planWordScans(kind: TermKind, word: string): TermScan[] {
   const halfLength = Math.max(2, Math.floor((word.length - 1) / 2));
-  const firstHalfScan = createPrefixScan(kind, word.slice(0, halfLength));
-  const patterns = [`*${word.slice(-halfLength)}*`];
-  const secondHalfScan = createPrefixScan(kind, word.charAt(0), patterns);
-  if (isVernacularKind(kind)) return [firstHalfScan, secondHalfScan];
-  // Among the names of the base priority, the range of one letter is too large to scan.
-  const notablePriorities = SPECIES_PRIORITIES.filter((priority) => priority !== PRIORITIES.base);
   return [
-    firstHalfScan,
-    { ...secondHalfScan, priorities: notablePriorities },
-    { ...createPrefixScan(kind, word.slice(0, 2), patterns), priorities: [PRIORITIES.base] },
+    createCandidateScan(kind, word.slice(0, halfLength)),
+    createCandidateScan(kind, word.charAt(0), `*${word.slice(-halfLength)}*`),
   ];
 }
 
@@ -38,7 +39,7 @@ function planBinomialScans(genus: string, epithet: string): TermScan[] {
   const prefixScans = [2, 3].map((length) => {
     const genusPrefix = genus.slice(0, length);
     const pattern = toWordPattern([genusPrefix, epithet.slice(0, length)]);
-    return createPrefixScan('scientificName', genusPrefix, [pattern]);
+    return createCandidateScan('scientificName', genusPrefix, pattern);
   });
   return [createPrefixScan('scientificName', `${genus} `), ...prefixScans];
 }

@@ -85,9 +85,12 @@ export function planScans(text: string): TermScan[] {
 
 /** Splits `code` at each index, for `belp`, `bperennis` and `bellisperennis`. */
 function planUnevenCodeScans(code: string): TermScan[] {
-  const lastIndex = Math.max(GENUS_PREFIX_LENGTH, code.length - GENUS_PREFIX_LENGTH);
-  const length = Math.min(lastIndex, code.length - 1, MAX_GENUS_LENGTH);
-  return Array.from({ length }, (_value, index) => planCodeScan(code, index + 1));
+  const length = Math.min(code.length - 1, MAX_GENUS_LENGTH);
+  // A shorter epithet would read most misspelled genera, such as `Ranunculs`, as a code.
+  const maxGenusLength = code.length - GENUS_PREFIX_LENGTH;
+  return Array.from({ length }, (_value, index) => index + 1)
+    .filter((genusLength) => genusLength <= maxGenusLength || genusLength === GENUS_PREFIX_LENGTH)
+    .map((genusLength) => planCodeScan(code, genusLength));
 }
 
 /** Lists the rarer readings of `text`, which would only be noise beside a match of `planScans`. */
