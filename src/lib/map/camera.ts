@@ -1,4 +1,5 @@
 import type { Coordinates } from '../entities';
+import { getRange } from '../range';
 import { clampValue, getDeltaX, getWorldSizePx, toCoordinates, toWorldPoint } from './projection';
 
 export const MIN_ZOOM = 0;
@@ -49,17 +50,6 @@ export function panCamera(camera: MapCamera, deltaXPx: number, deltaYPx: number)
 /** Centres on the coordinates, at `currentZoom` or `DETAIL_ZOOM`, whichever is closer. */
 export function getDetailCamera({ lat, lon }: Coordinates, currentZoom = MIN_ZOOM): MapCamera {
   return { lat, lon, zoom: Math.max(currentZoom, DETAIL_ZOOM) };
-}
-
-function getRange(values: readonly number[]): { min: number; max: number } {
-  let min = Infinity;
-  let max = -Infinity;
-  // Spreading `values` into Math.min would overflow the stack for a large array.
-  for (const value of values) {
-    if (value < min) min = value;
-    if (value > max) max = value;
-  }
-  return { min, max };
 }
 
 /** Returns the bounds of the non-empty `points`, across the antimeridian if those are narrower. */
