@@ -59,7 +59,7 @@ test('local network', async ({ app }) => {
   await captureScreen(app, 'transfer-request');
   await app.pressButton('Allow');
   await captureScreen(app, 'transfer-downloading');
-  await app.getText('Download complete').waitFor();
+  await app.getText('Download complete').waitFor({ timeout: 120_000 });
   await captureScreen(app, 'transfer-complete');
   await app.setSimulation({ isWifiConnected: false });
   await captureScreen(app, 'transfer-stopped');

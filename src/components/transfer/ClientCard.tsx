@@ -27,7 +27,7 @@ interface ClientCardProps {
   onAnswer: (isAllowed: boolean) => void;
 }
 
-/** Its height is the same in every status, so a double tap cannot reach another card's Allow. */
+/** The minimum height stops other cards' Allow buttons from moving under a double tap. */
 export function ClientCard({ client, byteCount, onAnswer }: ClientCardProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
