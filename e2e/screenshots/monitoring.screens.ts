@@ -41,11 +41,13 @@ test('series', async ({ app }) => {
   await app.insertRecords(buildSampleRecords());
   await app.openExcursion('Isarauen North');
   await app.openTab('Series');
+  await app.getText('No series yet').waitFor();
   await captureScreen(app, 'series-tab-empty');
   await app.pressButton('New series');
   await app.pressButton('Save');
   await captureScreen(app, 'series-form-errors');
   await app.pressButton('Find: No find');
+  await app.getDialog().waitFor();
   await captureScreen(app, 'series-form-finds');
 
   await app.start();
@@ -56,6 +58,7 @@ test('series', async ({ app }) => {
   await app.getByTestId('chart').click();
   await captureScreen(app, 'series-point');
   await app.pressButton('Add value');
+  await app.getTextbox('Value').waitFor();
   await captureScreen(app, 'value-form');
   await app.getTextbox('Value').fill('1,5x');
   await app.pressButton('Save');
@@ -66,6 +69,7 @@ test('series', async ({ app }) => {
   await captureDialog(app, 'value-delete', app.getButton('Delete value'));
   await app.pressButton('Close');
   await app.pressButton('Edit series');
+  await app.getButton('Site: Gravel pit').waitFor();
   await captureScreen(app, 'series-form-saved');
   await captureDialog(app, 'series-delete', app.getButton('Delete series'));
 });
@@ -80,6 +84,7 @@ test('charts', async ({ app }) => {
   });
   await app.openExcursion('Isarauen North');
   await app.openTab('Series');
+  await app.getByTestId('series').first().waitFor();
   await captureScreen(app, 'series-tab');
   for (const { series } of CHART_CASES) {
     await openSeries(app, series.name);
@@ -93,8 +98,10 @@ test('charts', async ({ app }) => {
 
 test('sites', async ({ app }) => {
   await app.openTab('Sites');
+  await app.getText('No sites yet').waitFor();
   await captureScreen(app, 'sites-empty');
   await app.pressButton('New site');
+  await app.getText('Fixed').waitFor();
   await captureScreen(app, 'site-form');
 
   const records = buildSampleRecords();
@@ -131,6 +138,7 @@ test('revisit', async ({ app }) => {
   await app.getByTestId('speciesHistory').last().scrollIntoViewIfNeeded();
   await captureScreen(app, 'site-species-earlier');
   await app.pressButton('All 8 visits');
+  await app.getByTestId('visit').nth(7).waitFor();
   await captureScreen(app, 'site-visits');
   await app.pressButton('Back');
   await app.pressButton('Start visit');
