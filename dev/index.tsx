@@ -7,6 +7,7 @@ import { App } from '~/App';
 import { startFileWorker } from './preview/browserFiles';
 import { ControlPanel } from './preview/ControlPanel';
 import { createPreviewServices } from './preview/createPreviewServices';
+import { waitForDatabaseLocks } from './preview/databaseLocks';
 import { PhoneFrame } from './preview/PhoneFrame';
 import { previewControls } from './preview/previewControls';
 
@@ -24,4 +25,6 @@ function Preview(): ReactElement {
 }
 
 window.previewControls = previewControls;
-void startFileWorker().then(() => registerRootComponent(Preview));
+void Promise.all([startFileWorker(), waitForDatabaseLocks()]).then(() =>
+  registerRootComponent(Preview),
+);

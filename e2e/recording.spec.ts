@@ -3,13 +3,17 @@ import { chooseFormats, exportToComputer } from './pages/export';
 import { chooseSpecies, createExcursion, openFindForm, saveFindForm } from './pages/recording';
 import { expect, test } from './support/fixtures';
 
-test('a fresh install has no excursions and 15 databases', async ({ app }) => {
-  await expect(app.getText('No excursions yet')).toBeVisible();
+test.describe('on the first start', () => {
+  test.use({ isFirstStart: true });
 
-  await app.openMenuEntry('Databases');
+  test('a fresh install has no excursions and 15 databases', async ({ app }) => {
+    await expect(app.getText('No excursions yet')).toBeVisible();
 
-  await expect(app.getByTestId('database')).toHaveCount(15);
-  await expect(app.getByTestId('database').first()).toContainText('1,820,711');
+    await app.openMenuEntry('Databases');
+
+    await expect(app.getByTestId('database')).toHaveCount(15);
+    await expect(app.getByTestId('database').first()).toContainText('1,820,711');
+  });
 });
 
 test('a new find gets its position automatically', async ({ app }) => {

@@ -1,32 +1,33 @@
-import {
-  type BrowserContext,
-  chromium,
-  type FileChooser,
-  type Locator,
-  type Page,
-} from '@playwright/test';
+import { chromium, type FileChooser, type Locator, type Page } from '@playwright/test';
 import which from 'which';
 import type { Simulation } from '../../dev/fakes/simulation';
-import { createTemporaryDirectory, removeDirectory } from '../../dev/node/temporaryDirectory';
+import { withTemporaryDirectory } from '../../dev/node/temporaryDirectory';
 import type { RecordSet } from '../../dev/records/recordSet';
-import { type PreviewServer, startPreviewServer } from './previewServer';
+import { startPreviewServer } from './previewServer';
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
 const ACTION_TIMEOUT_MS = 30_000;
 
-/** Drives the exported preview in Chromium, in a new browser profile: a fresh install. */
+interface LaunchOptions {
+  url: string;
+  /** The browser profile, which stands for the phone's storage. An empty one is a fresh install. */
+  profileDirectory: string;
+  timezoneId?: string;
+}
+
+/** Drives the exported preview in Chromium. */
 export class PreviewApp {
   private constructor(
     readonly page: Page,
-    private readonly context: BrowserContext,
-    private readonly server: PreviewServer,
-    private readonly profileDirectory: string,
+    private readonly url: string,
   ) {}
 
-  static async launch(timezoneId = 'Europe/Berlin'): Promise<PreviewApp> {
-    const server = await startPreviewServer();
-    const profileDirectory = createTemporaryDirectory();
+  static async launch({
+    url,
+    profileDirectory,
+    timezoneId = 'Europe/Berlin',
+  }: LaunchOptions): Promise<PreviewApp> {
     // An incognito context keeps files in memory, and installs reference.db ten times slower.
     const context = await chromium.launchPersistentContext(profileDirectory, {
       executablePath: process.env.CHROMIUM_PATH ?? (await which('chromium')),
@@ -36,19 +37,17 @@ export class PreviewApp {
     });
     context.setDefaultTimeout(ACTION_TIMEOUT_MS);
     const page = context.pages()[0] ?? (await context.newPage());
-    return new PreviewApp(page, context, server, profileDirectory);
+    return new PreviewApp(page, url);
   }
 
   /** Starts the app, or starts it again as after a termination. */
   async start(): Promise<void> {
-    await this.page.goto(this.server.url);
+    await this.page.goto(this.url);
     await this.page.getByRole('tablist').waitFor();
   }
 
-  async close(): Promise<void> {
-    await this.context.close();
-    this.server.close();
-    removeDirectory(this.profileDirectory);
+  close(): Promise<void> {
+    return this.page.context().close();
   }
 
   setSimulation(changes: Partial<Simulation>): Promise<void> {
@@ -156,15 +155,19 @@ export class PreviewApp {
   }
 }
 
-/** Runs `task` on a started fresh install, and closes it afterwards. */
+/** Runs `task` on a fresh install once its species databases are ready, and then closes it. */
 export async function withPreviewApp<Result>(
   task: (app: PreviewApp) => Promise<Result>,
 ): Promise<Result> {
-  const app = await PreviewApp.launch();
-  try {
-    await app.start();
-    return await task(app);
-  } finally {
-    await app.close();
-  }
+  const server = await startPreviewServer();
+  return withTemporaryDirectory(async (profileDirectory) => {
+    const app = await PreviewApp.launch({ url: server.url, profileDirectory });
+    try {
+      await app.start();
+      await app.waitForReferenceInstall();
+      return await task(app);
+    } finally {
+      await app.close();
+    }
+  }).finally(server.close);
 }
