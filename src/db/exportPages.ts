@@ -6,7 +6,7 @@ import { selectEntities, type Table } from './table';
 import { FINDS, MEASUREMENTS, PHOTOS } from './tables';
 
 /** Small enough to be decoded and serialized within a frame. */
-export const PAGE_SIZE = 100;
+export const PAGE_SIZE = 50;
 
 export type PageHandler<Row> = (page: Row[]) => Promise<void>;
 
