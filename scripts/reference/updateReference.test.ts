@@ -86,7 +86,7 @@ it('builds 15 databases with counted records and their versions', async () => {
 
   expect(databases).toHaveLength(15);
   expect(databases[0]).toMatchObject({ id: 'world', recordCount: 12, version: '2025.10' });
-  expect(databases[1]).toMatchObject({ id: 'birds', recordCount: 2, kind: 'section' });
+  expect(databases[5]).toMatchObject({ id: 'birds', recordCount: 2, kind: 'section' });
 });
 
 it('moves a sense qualifier from the name to the author', async () => {

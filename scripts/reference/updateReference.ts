@@ -86,10 +86,13 @@ export async function updateReference(options: UpdateOptions): Promise<'built' |
     const partialPath = path.join(partialDirectory, REFERENCE_FILE_NAME);
     removeDirectory(partialDirectory);
     mkdirSync(partialDirectory, { recursive: true });
-    await writeReference(sources, partialPath, reporter);
-    rmSync(manifestPath, { force: true });
-    renameSync(partialPath, databasePath);
-    removeDirectory(partialDirectory);
+    try {
+      await writeReference(sources, partialPath, reporter);
+      rmSync(manifestPath, { force: true });
+      renameSync(partialPath, databasePath);
+    } finally {
+      removeDirectory(partialDirectory);
+    }
     writeJsonFile(manifestPath, { version, byteCount: statSync(databasePath).size });
   }
   if (world) writeJsonFile(worldPath, world);

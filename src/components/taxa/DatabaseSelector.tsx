@@ -5,7 +5,7 @@ import type { TaxonStorage } from '~/db/taxa/schema';
 import { listTaxonDatabases } from '~/db/taxa/taxonDatabases';
 import { useDatabaseQuery } from '~/hooks/useQuery';
 import { useSetting, useUpdateSettings } from '~/hooks/useSettings';
-import { getDatabaseName } from '~/lib/taxa/checklist';
+import { getDatabaseName, REGIONAL_DATABASE_IDS } from '~/lib/taxa/checklist';
 import { Chip } from '../ui/Chip';
 import { OptionSheet } from '../ui/OptionSheet';
 
@@ -30,12 +30,14 @@ export function DatabaseSelector({ storage }: { storage: TaxonStorage }): ReactE
 
   if (!databases) return null;
   const name = selectedDatabase ? getDatabaseName(selectedDatabase, t) : t('search.allDatabases');
+  const shortNameId =
+    databaseId === null ? 'all' : REGIONAL_DATABASE_IDS.find((id) => id === databaseId);
   return (
     <View className="max-w-[52%]">
       <Chip
         icon="library-outline"
         trailingIcon="chevron-down"
-        label={name}
+        label={shortNameId ? t(`search.shortNames.${shortNameId}`) : name}
         accessibilityLabel={t('search.databaseLabel', { name })}
         onPress={() => setIsOpen(true)}
       />

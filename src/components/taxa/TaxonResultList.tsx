@@ -70,7 +70,12 @@ export function TaxonResultList({
         ) : (
           <SearchHint title={t('search.noMatchTitle')} message={t('search.noMatchMessage')}>
             {onSearchAll && (
-              <Chip icon="search" label={t('search.searchAll')} onPress={onSearchAll} />
+              <Chip
+                icon="search"
+                numberOfLines={2}
+                label={t('search.searchAll')}
+                onPress={onSearchAll}
+              />
             )}
           </SearchHint>
         )

@@ -3,11 +3,11 @@ import type { Database, SqlReader } from '../connection';
 
 export type NewTaxonDatabase = Omit<TaxonDatabase, 'builtIn' | 'recordCount'>;
 
-/** Lists the complete databases of one file, in the order in which they were written. */
+/** Lists the complete databases of one file, in the order they were written, sections last. */
 export async function listTaxonDatabases(reader: SqlReader): Promise<TaxonDatabase[]> {
   const rows = await reader.getRows<Omit<TaxonDatabase, 'builtIn'>>(
     `SELECT id, name, kind, version, recordCount, importedAt
-     FROM taxonDatabases WHERE isComplete ORDER BY rowid`,
+     FROM taxonDatabases WHERE isComplete ORDER BY kind = 'section', rowid`,
   );
   return rows.map((row) => ({ ...row, builtIn: row.kind !== 'imported' }));
 }
