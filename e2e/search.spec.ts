@@ -96,12 +96,16 @@ test('shows no earlier "no match" while the next search runs', async ({ app }) =
   await expect(app.getText('No matching name')).toBeHidden();
 });
 
-test('repeats an installation that a restart interrupted', async ({ app }) => {
-  await app.getText('Installing the species databases').waitFor();
+test.describe('first start', () => {
+  test.use({ isFirstStart: true });
 
-  await app.start();
-  await (await openSpeciesSearch(app)).fill('Zygaena filipendulae');
+  test('repeats an installation that a restart interrupted', async ({ app }) => {
+    await app.getText('Installing the species databases').waitFor();
 
-  await app.getByTestId('taxon').first().waitFor();
-  await expect(app.getByTestId('taxon').first()).toContainText('Zygaenidae');
+    await app.start();
+    await (await openSpeciesSearch(app)).fill('Zygaena filipendulae');
+
+    await app.getByTestId('taxon').first().waitFor();
+    await expect(app.getByTestId('taxon').first()).toContainText('Zygaenidae');
+  });
 });

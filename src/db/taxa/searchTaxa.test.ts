@@ -44,7 +44,7 @@ describe('matching', () => {
       ['Bellis_perennis', 'bel-per', 'Béllis', 'Bellis perennis L.', 'bellisperennis'],
     ],
     ['Mentha piperita', ['Mentha x piperita', 'Mentha ×piperita', 'men pip', 'Mentha x']],
-    ['Xanthium', ['Xanthium']],
+    ['Xanthium', ['Xanthium', 'Xanthium sp.']],
     ['Thymallus thymallus', ['äsche', 'aesche', 'asche', 'a\u0308sche']],
     ['Ciconia ciconia', ['weiss', 'weiß storch', 'stork']],
     ['Isoetes', ['Isoëtes']],

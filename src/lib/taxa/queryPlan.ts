@@ -4,9 +4,12 @@ import { createExactScan, createPrefixScan, type TermScan, toWordPattern } from 
 
 /** Codes take equally many letters from genus and epithet: `belper`, `bellpere`. */
 const CODE_LENGTHS = [6, 8];
-const SHORT_CODE_LENGTH = 5;
-const MAX_GENUS_LENGTH = 20;
+/** Codes that are unfinished, or whose epithet is short: `belp`, `aglio`. */
+const SHORT_CODE_LENGTHS = [4, 5];
+const MIN_EPITHET_LENGTH = 3;
+const MAX_GENUS_LENGTH = 16;
 
+const UNDETERMINED_SPECIES_PATTERN = /^(\S+)\s+(sp|spp|spec)\.$/i;
 const UNFINISHED_MARKER_PATTERN = /\s(x|ss|su|sub|subs|s\.?\s?(st?)?)\s*$/i;
 const NAME_BEFORE_AUTHOR_PATTERN = /^\s*(\S+\s.*?)\s+(\(|\p{Lu}|auct)/u;
 
@@ -30,7 +33,7 @@ function toWeakScan(scan: TermScan): TermScan {
 
 function planCodeScans(code: string): TermScan[] {
   if (CODE_LENGTHS.includes(code.length)) return [planCodeScan(code, code.length / 2)];
-  if (code.length !== SHORT_CODE_LENGTH) return [];
+  if (!SHORT_CODE_LENGTHS.includes(code.length)) return [];
   return [toWeakScan(planCodeScan(code, GENUS_PREFIX_LENGTH))];
 }
 
@@ -76,21 +79,20 @@ export function planScans(text: string): TermScan[] {
   // A hyphen can stand for a space, and a space for the hyphen in an epithet.
   const keys = new Set([getNameKey(text), nameWords.join(' '), joinWordsAt(nameWords, 1)]);
   const epithets = [...keys].filter((key) => key && !key.includes(' '));
+  const genus = UNDETERMINED_SPECIES_PATTERN.exec(text)?.[1];
   return [
+    ...(genus ? [createExactScan('scientificName', getNameKey(genus))] : []),
     ...[...keys].flatMap(planScientificScans),
     ...planVernacularScans(words),
     ...epithets.map((epithet) => createPrefixScan('epithet', epithet)),
   ];
 }
 
-/** Splits `code` at each index, for `belp`, `bperennis` and `bellisperennis`. */
+/** Splits `code` at each index, for `bperennis` and `bellisperennis`. */
 function planUnevenCodeScans(code: string): TermScan[] {
-  const length = Math.min(code.length - 1, MAX_GENUS_LENGTH);
   // A shorter epithet would read most misspelled genera, such as `Ranunculs`, as a code.
-  const maxGenusLength = code.length - GENUS_PREFIX_LENGTH;
-  return Array.from({ length }, (_value, index) => index + 1)
-    .filter((genusLength) => genusLength <= maxGenusLength || genusLength === GENUS_PREFIX_LENGTH)
-    .map((genusLength) => planCodeScan(code, genusLength));
+  const length = Math.min(code.length - MIN_EPITHET_LENGTH, MAX_GENUS_LENGTH);
+  return Array.from({ length }, (_value, index) => planCodeScan(code, index + 1));
 }
 
 /** Lists the rarer readings of `text`, which would only be noise beside a match of `planScans`. */
