@@ -78,7 +78,10 @@ async function writeSource(
     recordCount += names.length;
     reporter.onProgress(id, recordCount);
   }
-  if (recordCount === 0) throw new Error(`${archivePath} has no usable rows in NameUsage.tsv`);
+  if (recordCount === 0)
+    throw new Error(
+      `${archivePath} has no usable rows; expected a tab-separated, unquoted NameUsage.tsv whose first line names the columns scientificName and status`,
+    );
   await writer.completeDatabase();
   reporter.onComplete(id, recordCount, skippedCounts);
   if (kind === 'world') await writeSections(database, metadata.version, groupCounts);

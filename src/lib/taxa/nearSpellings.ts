@@ -2,7 +2,7 @@ import { distance as getEditDistance } from 'fastest-levenshtein';
 import { getNameKey, getVernacularKey, splitWords } from './nameKeys';
 import type { TermMatch } from './nameMatches';
 import { PRIORITIES, SPECIES_PRIORITIES, type TermKind } from './searchTerms';
-import { createPrefixScan, isVernacularKind, type TermScan, toWordPattern } from './termScan';
+import { createPrefixScan, type TermScan, toWordPattern } from './termScan';
 
 const MIN_KEY_LENGTH = 4;
 const MIN_BASE_PREFIX_LENGTH = 3;
