@@ -73,7 +73,10 @@ async function captureVariants(page: Page, name: string, runStep: CaptureStep) {
     await runStep(async () => {
       await setTextScale(page, variant.textScale);
       if (variant.textScale !== 1) await page.waitForTimeout(LAYOUT_DELAY_MS);
-      await page.screenshot({ path: `screenshots/${variant.name}/${name}.png` });
+      await page.screenshot({
+        path: `screenshots/${variant.name}/${name}.png`,
+        animations: 'disabled',
+      });
       expect.soft(await listInaccessibleControls(page), `${variant.name}/${name}`).toEqual([]);
       await setTextScale(page, 1);
     });
