@@ -6,6 +6,7 @@ const roleColors = Object.fromEntries(Object.keys(light).map((role) => [role, `v
 module.exports = {
   content: { relative: true, files: ['./src/**/*.{ts,tsx}'] },
   presets: [require('nativewind/preset')],
-  darkMode: 'media',
+  // Unused, but with the default of 'media' NativeWind throws when the preview's dev server starts.
+  darkMode: 'class',
   theme: { colors: { ...roleColors, transparent: 'transparent' } },
 };
