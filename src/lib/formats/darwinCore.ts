@@ -14,8 +14,20 @@ import { XML_DECLARATION } from './xml';
 
 const TERM_NAMESPACE = 'http://rs.tdwg.org/dwc/terms/';
 
+/** The German preset's options, so that a team's records share one vocabulary. */
+const ENGLISH_SEX_VALUES = new Map<AttributeValue, string>([
+  ['männlich', 'male'],
+  ['weiblich', 'female'],
+  ['unbekannt', 'unknown'],
+]);
+
 function findSexEntry({ attributeValues }: FindRow): [AttributeColumn, AttributeValue] | undefined {
   return [...attributeValues].find(([column]) => column.key === 'sex');
+}
+
+function getSex(row: FindRow): AttributeValue | null {
+  const value = findSexEntry(row)?.[1];
+  return value === undefined ? null : (ENGLISH_SEX_VALUES.get(value) ?? value);
 }
 
 function serializeDynamicProperties(row: FindRow): string | null {
@@ -38,7 +50,7 @@ const TERMS: Column<FindRow>[] = [
   ['decimalLongitude', ({ find }) => roundDegrees(find.lon)],
   ['coordinateUncertaintyInMeters', ({ find }) => roundAccuracy(find.accuracyM)],
   ['individualCount', ({ find }) => find.count],
-  ['sex', (row) => findSexEntry(row)?.[1] ?? null],
+  ['sex', getSex],
   ['recordedBy', ({ excursion }) => excursion.observers],
   ['basisOfRecord', () => 'HumanObservation'],
   ['dynamicProperties', serializeDynamicProperties],

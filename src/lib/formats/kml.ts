@@ -1,5 +1,6 @@
-import type { AttributeValue } from '../entities';
+import type { Find } from '../entities';
 import { getCoordinates } from '../position/location';
+import type { Cell, Column } from './csv';
 import type { FileFormat, FindRow } from './exportRows';
 import { type DescriptionLabels, listDescriptionLines } from './findDescription';
 import {
@@ -12,6 +13,33 @@ import {
 import { escapeXml, serializeElement, XML_DECLARATION } from './xml';
 
 const PHOTO_WIDTH_PX = 400;
+
+/** GDAL gives every placemark these fields, and overwrites them with `Data` of the same name. */
+const GDAL_FIELD_NAMES = [
+  'name',
+  'description',
+  'timestamp',
+  'begin',
+  'end',
+  'altitudeMode',
+  'tessellate',
+  'extrude',
+  'visibility',
+  'drawOrder',
+  'icon',
+];
+
+const FIND_FIELDS: Column<Find>[] = [
+  ['findId', (find) => find.id],
+  ['scientificName', (find) => find.scientificName],
+  ['individualCount', (find) => find.count],
+  ['occurrenceStatus', getOccurrenceStatus],
+  ['accuracyM', (find) => roundAccuracy(find.accuracyM)],
+];
+
+const RESERVED_NAMES = [...GDAL_FIELD_NAMES, ...FIND_FIELDS.map(([name]) => name)];
+// GDAL ignores case. The key `name_` matches too, so that it stays distinct from the key `name`.
+const RESERVED_NAME_PATTERN = new RegExp(`^(${RESERVED_NAMES.join('|')})_*$`, 'i');
 
 // The IDs are the occurrence statuses. KML colours are alpha, blue, green, red.
 const STYLES = `<Style id="present"><IconStyle><scale>1</scale></IconStyle></Style>
@@ -29,20 +57,21 @@ function serializeDescription(row: FindRow, labels: DescriptionLabels): string {
   return [...lines, ...images].join('<br>');
 }
 
-function serializeData(name: string, value: AttributeValue | null): string {
+function serializeData(name: string, value: Cell): string {
   if (value === null) return '';
   return `<Data name="${escapeXml(name)}">${serializeElement('value', serializeValue(value))}</Data>`;
 }
 
+function escapeReservedName(columnName: string): string {
+  return RESERVED_NAME_PATTERN.test(columnName) ? `${columnName}_` : columnName;
+}
+
 function serializeExtendedData({ find, attributeValues }: FindRow): string {
   return [
-    serializeData('findId', find.id),
-    // GDAL replaces a placemark's name with the value of an attribute whose key is `name`.
-    serializeData('scientificName', find.scientificName),
-    serializeData('individualCount', find.count),
-    serializeData('occurrenceStatus', getOccurrenceStatus(find)),
-    serializeData('accuracyM', roundAccuracy(find.accuracyM)),
-    ...[...attributeValues].map(([{ name }, value]) => serializeData(name, value)),
+    ...FIND_FIELDS.map(([name, getCell]) => serializeData(name, getCell(find))),
+    ...[...attributeValues].map(([{ name }, value]) =>
+      serializeData(escapeReservedName(name), value),
+    ),
   ].join('');
 }
 

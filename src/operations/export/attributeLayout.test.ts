@@ -1,3 +1,4 @@
+import { de } from '~/i18n/locales/de';
 import type { Attribute, AttributeValues } from '~/lib/entities';
 import { buildAttribute, buildFind } from '../../../dev/records/builders';
 import { exportRecords } from '../../../dev/testing/exportRecords';
@@ -85,5 +86,35 @@ it('fills the Darwin Core term sex from any attribute with that key', async () =
   expect(archive.readTable('occurrence.csv')).toMatchObject([
     { sex: 'male', dynamicProperties: '' },
     { sex: 'female', dynamicProperties: '' },
+  ]);
+});
+
+it('translates the options of the German sex preset for Darwin Core, and no other value', async () => {
+  const values = [...de.attributePresets.options.sex, 'Paar'];
+
+  const archive = await exportValues(
+    [{ id: 'a', key: 'sex' }],
+    values.map((a) => ({ a })),
+  );
+
+  const actualValues = archive.readTable('occurrence.csv').map(({ sex }) => sex);
+  expect(actualValues).toEqual(['male', 'female', 'unknown', 'Paar']);
+});
+
+it('renames the KML data that GDAL would read into another field', async () => {
+  const keys = ['name', 'name_', 'description', 'visibility', 'findid', 'nickname'];
+
+  const archive = await exportValues(
+    keys.map((key) => ({ id: key, key })),
+    [Object.fromEntries(keys.map((key) => [key, key]))],
+  );
+
+  expect(archive.readPlacemarks()[0]?.ExtendedData.Data.slice(-keys.length)).toEqual([
+    { name: 'name_', value: 'name' },
+    { name: 'name__', value: 'name_' },
+    { name: 'description_', value: 'description' },
+    { name: 'visibility_', value: 'visibility' },
+    { name: 'findid_', value: 'findid' },
+    { name: 'nickname', value: 'nickname' },
   ]);
 });
