@@ -68,6 +68,6 @@ export function mergePhoto(local: Photo | undefined, record: PhotoRecord, fileUr
 }
 
 /** Returns the parts of `attribute` that give its recorded values their meaning, as one string. */
-export function getValueSignature({ key, type, unit }: Attribute): string {
-  return JSON.stringify([key, type, unit]);
+export function getValueSignature({ templateId, key, type, unit }: Attribute): string {
+  return JSON.stringify([templateId, key, type, unit]);
 }

@@ -13,9 +13,9 @@ const COPY_ID_NAMESPACE = '6f1d3c52-8a47-4e0b-9c35-2b7e51d4a0c8';
 export type AttributeCopyIds = Map<string, string>;
 
 /**
- * Finds the template attributes whose key, type or unit differs between this phone and the backup,
- * and whose older version has values. Merging those would change what the values mean, such as
- * 30 cm into 30 m, so the restored attribute is stored as a copy.
+ * Finds the attributes whose template, key, type or unit differs between this phone and the backup.
+ * Merging those would change what the values mean, such as 30 cm into 30 m, so the restored one is
+ * stored as a copy. Within one template, an older version without values needs no copy.
  */
 export async function findAttributeConflicts(
   reader: SqlReader,
@@ -28,8 +28,10 @@ export async function findAttributeConflicts(
     const localAttributes = await getLocalRecords(reader, 'attributes', attributes);
     for (const restored of attributes) {
       const local = localAttributes.get(restored.id);
-      if (!local?.templateId || getValueSignature(local) === getValueSignature(restored)) continue;
-      if (selectNewer(local, restored) === local) olderAttributes.push(restored);
+      if (!local || getValueSignature(local) === getValueSignature(restored)) continue;
+      const isSameTemplate = local.templateId !== null && local.templateId === restored.templateId;
+      if (!isSameTemplate) conflicts.add(restored);
+      else if (selectNewer(local, restored) === local) olderAttributes.push(restored);
       else if (await hasAttributeValues(reader, local.id)) conflicts.add(restored);
     }
   });

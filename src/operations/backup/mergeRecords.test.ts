@@ -11,6 +11,7 @@ import {
   buildSite,
   buildTemplate,
   SITE_ID,
+  TEMPLATE_ID,
 } from '../../../dev/records/builders';
 import { insertRecords, readRecords, type RecordSet } from '../../../dev/records/recordSet';
 import {
@@ -148,6 +149,28 @@ describe('templates', () => {
     expect(listVisibleLabels(records)).toEqual(['Habitat']);
   });
 
+  it.each([0, 20])(
+    'keeps an attribute in both templates that share its ID, for updatedAt %d',
+    async (updatedAt) => {
+      const attribute = buildAttribute({ updatedAt: 0 });
+      const otherRecords = {
+        templates: [buildTemplate()],
+        attributes: [{ ...attribute, templateId: TEMPLATE_ID, updatedAt }],
+      };
+
+      const records = await mergeRecordSets(
+        { attributes: [attribute] },
+        otherRecords,
+        otherRecords,
+      );
+
+      expect(records.attributes).toMatchObject([
+        { templateId: BASIC_TEMPLATE_ID, deletedAt: null },
+        { templateId: TEMPLATE_ID, deletedAt: null },
+      ]);
+    },
+  );
+
   it('swaps the keys of two unused attributes', async () => {
     const first = buildAttribute({ label: 'First', key: 'a', updatedAt: 10 });
     const second = buildAttribute({ label: 'Second', key: 'b', updatedAt: 10 });
@@ -222,6 +245,25 @@ describe('an attribute whose unit differs between two phones', () => {
     ).toEqual([
       ['cm', [30]],
       ['m', [1.5]],
+    ]);
+  });
+
+  it('keeps the unit of a find-only value whose find is newer and whose attribute is older', async () => {
+    const find = buildFind({ values: { [height.id]: 30 }, updatedAt: 20 });
+    const ownHeight = { ...height, templateId: null, findId: find.id };
+
+    const { attributes, finds } = await mergeRecordSets(
+      { excursions, attributes: [ownHeight], finds: [find] },
+      {
+        excursions,
+        attributes: [{ ...ownHeight, unit: 'm', updatedAt: 10 }],
+        finds: [{ ...find, values: { [height.id]: 1.5 }, updatedAt: 30 }],
+      },
+    );
+
+    expect(attributes.map(({ id, unit }) => [unit, finds[0]?.values[id]])).toEqual([
+      ['cm', undefined],
+      ['m', 1.5],
     ]);
   });
 });
