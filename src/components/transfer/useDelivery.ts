@@ -1,3 +1,4 @@
+import { CancelledError } from '~/lib/async/cancellation';
 import type { Archive, Delivery } from '~/operations/export/exportJob';
 import { saveArchive } from '~/operations/export/saveArchive';
 import { useServices } from '~/services/context';
@@ -27,7 +28,8 @@ export function useDelivery(setState: (state: TransferState) => void): DeliverAr
     setState({ phase: 'idle' });
     const { subject } = request;
     const result = await sendMail({ subject, uri: archive.uri, warnings, usesShareSheet });
-    if (result !== 'cancelled') request.onDelivered?.();
+    if (result === 'cancelled') throw new CancelledError();
+    request.onDelivered?.();
     return { channel: 'email', status: result === 'sent' ? 'sent' : 'ready' };
   }
 

@@ -1,14 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecordStorage } from '~/hooks/useRecordStorage';
+import { useSetting } from '~/hooks/useSettings';
 import { CancelledError, throwIfAborted } from '~/lib/async/cancellation';
 import { type Archive, type Delivery, runExportJob } from '~/operations/export/exportJob';
-import { useSetting } from '~/hooks/useSettings';
 import type { BuildProgress, TransferRequest, TransferState } from './transferState';
 import { useDelivery } from './useDelivery';
 import { type Destination, MAX_MAIL_BYTE_COUNT, useDestination } from './useDestination';
-
-export type { BuildProgress, TransferRequest };
 
 const PROGRESS_INTERVAL_MS = 100;
 

@@ -1,9 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import {
-  type Transfer,
-  type TransferRequest,
-  useTransfer,
-} from '~/components/transfer/useTransfer';
+import type { TransferRequest } from '~/components/transfer/transferState';
+import { type Transfer, useTransfer } from '~/components/transfer/useTransfer';
 import { useLanguage } from '~/hooks/useLanguage';
 import { type Query, useQuery } from '~/hooks/useQuery';
 import { useRecordStorage } from '~/hooks/useRecordStorage';

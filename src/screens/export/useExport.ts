@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { type BuildProgress, type Transfer, useTransfer } from '~/components/transfer/useTransfer';
+import type { BuildProgress } from '~/components/transfer/transferState';
+import { type Transfer, useTransfer } from '~/components/transfer/useTransfer';
 import type { ExportSummary } from '~/db/exportScope';
 import { useLanguage } from '~/hooks/useLanguage';
 import { useRecordStorage } from '~/hooks/useRecordStorage';
