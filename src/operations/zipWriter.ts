@@ -1,5 +1,5 @@
 import { type DeflateOptions, strToU8, Zip, ZipDeflate } from 'fflate';
-import { createCheckpoint } from '~/lib/async/checkpoint';
+import { type Checkpoint, createCheckpoint } from '~/lib/async/checkpoint';
 import type { FileService } from '~/services/files';
 import { type ChunkHandler, readFileChunks, writeFileChunks } from './fileStreams';
 
@@ -25,14 +25,13 @@ export interface ZipWriter {
 function createZipWriter(
   files: FileService,
   writeChunk: ChunkHandler,
-  signal: AbortSignal | undefined,
+  passCheckpoint: Checkpoint,
 ): ZipWriter & { writeDirectory(): Promise<void> } {
   const pendingChunks: Uint8Array[] = [];
   const zip = new Zip((error, chunk) => {
     if (error) throw error;
     pendingChunks.push(chunk);
   });
-  const passCheckpoint = createCheckpoint(signal);
 
   async function flushChunks(): Promise<void> {
     for (const chunk of pendingChunks.splice(0)) await writeChunk(chunk);
@@ -72,17 +71,17 @@ function createZipWriter(
 }
 
 /**
- * Streams the entries that `addEntries` adds into a zip file at `uri`. It yields to the event loop
- * and checks `signal` between chunks. A failure or cancellation deletes the file.
+ * Streams the entries that `addEntries` adds into a zip file at `uri`. It awaits `passCheckpoint`
+ * between chunks. A failure or cancellation deletes the file.
  */
 export function writeZipFile<Result>(
   files: FileService,
   uri: string,
   addEntries: (zip: ZipWriter) => Promise<Result>,
-  signal?: AbortSignal,
+  passCheckpoint: Checkpoint = createCheckpoint(undefined),
 ): Promise<Result> {
   return writeFileChunks(files, uri, async (writeChunk) => {
-    const zip = createZipWriter(files, writeChunk, signal);
+    const zip = createZipWriter(files, writeChunk, passCheckpoint);
     const result = await addEntries(zip);
     await zip.writeDirectory();
     return result;

@@ -1,5 +1,6 @@
 import { getBackupContents, listPhotoFiles, readStoredRecords } from '~/db/backup';
 import type { SqlReader } from '~/db/connection';
+import { createCheckpoint } from '~/lib/async/checkpoint';
 import { type BackupOptions, startStage } from '~/lib/backup/backupProgress';
 import { RECORD_TYPES, sumRecordCounts } from '~/lib/backup/backupRecords';
 import {
@@ -79,7 +80,8 @@ export function createBackup(
 
   // The transaction writes nothing. It keeps other writes out, so that the backup is consistent.
   return database.write(
-    (transaction) => writeZipFile(files, uri, (zip) => addEntries(zip, transaction), signal),
+    (transaction) =>
+      writeZipFile(files, uri, (zip) => addEntries(zip, transaction), createCheckpoint(signal)),
     { isSilent: true },
   );
 }

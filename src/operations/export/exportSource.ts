@@ -1,6 +1,6 @@
 import { type PageHandler, readFindPages, readMeasurementPages } from '~/db/exportPages';
 import { type ExportScope, listExcursionRows, listSeriesRows } from '~/db/exportScope';
-import { createCheckpoint } from '~/lib/async/checkpoint';
+import type { Checkpoint } from '~/lib/async/checkpoint';
 import { type AttributeColumn, getColumnValues } from '~/lib/formats/attributeColumns';
 import type { ExcursionRow, FindRow, MeasurementRow, PhotoRow } from '~/lib/formats/exportRows';
 import type { RecordStorage } from '../recordStorage';
@@ -20,7 +20,7 @@ export interface ExportSource {
 
 interface SourceOptions {
   includePhotos: boolean;
-  signal: AbortSignal | undefined;
+  passCheckpoint: Checkpoint;
   /** `readCount` accumulates over all passes, the first of which `openExportSource` makes. */
   onFindsRead(readCount: number, findCount: number): void;
 }
@@ -28,10 +28,9 @@ interface SourceOptions {
 export async function openExportSource(
   storage: RecordStorage,
   scope: ExportScope,
-  { includePhotos, signal, onFindsRead }: SourceOptions,
+  { includePhotos, passCheckpoint, onFindsRead }: SourceOptions,
 ): Promise<ExportSource> {
   const { database } = storage;
-  const passCheckpoint = createCheckpoint(signal);
   const excursions = await listExcursionRows(database, scope);
   const findCount = excursions.reduce((sum, excursion) => sum + excursion.findCount, 0);
   let readCount = 0;

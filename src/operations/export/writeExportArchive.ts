@@ -4,6 +4,7 @@ import { de } from '~/i18n/locales/de';
 import { en } from '~/i18n/locales/en';
 import type { Language } from '~/i18n/languages';
 import type { OperationOptions, Progress } from '~/lib/async/cancellation';
+import { createCheckpoint } from '~/lib/async/checkpoint';
 import type { ExportFormat } from '~/lib/entities';
 import { type Column, createCsvFormat, CSV_DIALECTS } from '~/lib/formats/csv';
 import {
@@ -99,9 +100,11 @@ export async function writeExportArchive(
 ): Promise<{ missingPhotoCount: number }> {
   const { files } = storage;
   const passCount = request.formats.length + 1;
+  // Two checkpoints would each count the other's pause as work, and both yield after every page.
+  const passCheckpoint = createCheckpoint(signal);
   const source = await openExportSource(storage, request.scope, {
     includePhotos: request.includePhotos,
-    signal,
+    passCheckpoint,
     onFindsRead: (completedCount, findCount) =>
       onProgress?.({ stage: 'records', completedCount, totalCount: findCount * passCount }),
   });
@@ -115,6 +118,6 @@ export async function writeExportArchive(
     }
   }
 
-  await writeZipFile(files, uri, addEntries, signal);
+  await writeZipFile(files, uri, addEntries, passCheckpoint);
   return { missingPhotoCount: photos.filter(({ path }) => path === null).length };
 }
