@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useActiveExcursion } from '~/hooks/useActiveExcursion';
 import { useLocation } from '~/hooks/useLocation';
 import { formatAccuracy } from '~/lib/position/formatCoordinates';
+import { isLocationBlocked } from '~/lib/position/location';
 import { Icon } from './ui/Icon';
 import { BAR_MAX_FONT_SCALE, Text } from './ui/Text';
 
@@ -21,7 +22,7 @@ const TEXT_PROPS = {
 function LiveAccuracy(): ReactElement {
   const { t } = useTranslation();
   const { fix, access } = useLocation();
-  const isBlocked = access === 'denied' || access === 'disabled';
+  const isBlocked = isLocationBlocked(access);
   const missingFixText = t(isBlocked ? 'recording.locationOff' : 'recording.noFix');
   return (
     <>

@@ -5,6 +5,7 @@ import type { Coordinates, Position } from '~/lib/entities';
 import { getCoordinates, type LocationAccess } from '~/lib/position/location';
 import {
   CAPTURE_TIMEOUT_MS,
+  type CaptureFailure,
   type CaptureStatus,
   createCaptureState,
   getCapturedPosition,
@@ -17,6 +18,7 @@ import { useSetting } from './useSettings';
 
 export interface PositionCapture {
   status: CaptureStatus;
+  failure: CaptureFailure | null;
   /** What a save would store now. */
   position: Position;
   access: LocationAccess | null;
@@ -79,6 +81,7 @@ export function usePositionCapture(
 
   return {
     status: state.status,
+    failure: state.failure,
     position,
     access,
     setCoordinates,

@@ -6,7 +6,10 @@ function createStoreWithDevice(access: LocationAccess = 'granted') {
   const device = { access, watches: new Set<(fix: LocationFix) => void>() };
   const store = createLocationStore({
     getAccess: async () => device.access,
-    requestAccess: async () => device.access,
+    async requestAccess() {
+      device.access = 'granted';
+      return device.access;
+    },
     async watchFixes(onFix) {
       device.watches.add(onFix);
       return () => device.watches.delete(onFix);
@@ -73,4 +76,30 @@ it('starts the watch once location is switched on', async () => {
   await jest.advanceTimersByTimeAsync(3000);
 
   expect(device.watches.size).toBe(1);
+});
+
+it('requests the permission once location is switched on', async () => {
+  const { store, device } = createStoreWithDevice('disabled');
+  store.getState().acquireWatch();
+  await store.getState().requestAccess();
+  await jest.advanceTimersByTimeAsync(0);
+
+  device.access = 'denied';
+  await jest.advanceTimersByTimeAsync(3000);
+
+  expect(store.getState().access).toBe('granted');
+});
+
+it('restarts a watch that fails before its subscription resolves', async () => {
+  const watchFixes = jest.fn(async (_onFix: unknown, onError: () => void) => {
+    onError();
+    return () => undefined;
+  });
+  const getAccess = async () => 'granted' as const;
+  const store = createLocationStore({ getAccess, requestAccess: getAccess, watchFixes });
+
+  store.getState().acquireWatch();
+  await jest.advanceTimersByTimeAsync(3000);
+
+  expect(watchFixes).toHaveBeenCalledTimes(2);
 });

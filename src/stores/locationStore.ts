@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { createTaskQueue } from '~/lib/async/taskQueue';
 import {
   getUsableFix,
+  isLocationBlocked,
   type LocationAccess,
   type LocationFix,
   MAX_FIX_AGE_MS,
@@ -29,6 +30,8 @@ export function createLocationStore(location: LocationService): StoreApi<Locatio
     const enqueueTask = createTaskQueue();
     let consumerCount = 0;
     let isForeground = true;
+    // No permission dialog appears while location is off, so the request waits until it is on.
+    let isRequestDeferred = false;
     let stopWatch: (() => void) | null = null;
     let previousFix: ReceivedFix | null = null;
     let expiryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -67,15 +70,21 @@ export function createLocationStore(location: LocationService): StoreApi<Locatio
 
     async function updateWatch(): Promise<void> {
       if (consumerCount === 0 || !isForeground) return endWatch();
-      const access = await location.getAccess();
+      const access = await (isRequestDeferred ? requestMissingAccess() : location.getAccess());
       set({ access });
-      if (access === 'denied' || access === 'disabled') return restartLater();
-      stopWatch ??= await location.watchFixes(receiveFix, restartLater);
+      if (isLocationBlocked(access)) return restartLater();
+      stopWatch ??= await location.watchFixes(receiveFix, handleWatchError);
+    }
+
+    // Queued, because iOS can report the error before `watchFixes` has resolved.
+    function handleWatchError(): void {
+      void enqueueTask(async () => restartLater());
     }
 
     // A request pauses the app on Android even if no dialog appears, which would end the watch.
     async function requestMissingAccess(): Promise<LocationAccess> {
       const access = await location.getAccess();
+      isRequestDeferred = access === 'disabled';
       return access === 'denied' ? location.requestAccess() : access;
     }
 

@@ -2,16 +2,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PositionCapture } from '~/hooks/usePositionCapture';
 import { useSetting } from '~/hooks/useSettings';
+import { isLocationBlocked } from '~/lib/position/location';
+import type { CaptureFailure } from '~/lib/position/positionCapture';
 import { useServices } from '~/services/context';
 import { Chip } from '../ui/Chip';
 import { Notice } from '../ui/Notice';
 
-type PositionProblem = 'approximate' | 'inaccurate' | 'noSignal' | 'denied' | 'disabled' | 'none';
+type PositionProblem = CaptureFailure | 'approximate' | 'inaccurate' | 'none';
 
-function getProblem({ status, access }: PositionCapture): PositionProblem | null {
-  if (status === 'fixed' || status === 'manual' || status === 'omitted') return null;
+function getProblem({ status, failure, access }: PositionCapture): PositionProblem | null {
+  if (status === 'fixed' || status === 'manual' || status === 'omitted') return failure;
   if (access === 'approximate' && status !== 'none') return 'approximate';
-  return status === 'acquiring' ? null : status;
+  return status === 'acquiring' ? null : (failure ?? status);
 }
 
 interface PositionNoticeProps {
@@ -27,13 +29,15 @@ export function PositionNotice({ capture, onType }: PositionNoticeProps): ReactE
   const problem = getProblem(capture);
   if (!problem) return null;
 
-  const needsSettings = problem === 'denied' || problem === 'disabled' || problem === 'approximate';
+  const problemText = t(`position.problem.${problem}`, { threshold });
+  const isPositionRestored = capture.failure !== null && capture.position.positionSource !== 'none';
+  const needsSettings = isLocationBlocked(problem) || problem === 'approximate';
   const openSettings =
     problem === 'disabled' ? systemSettings.openLocationSettings : systemSettings.openAppSettings;
   return (
     <Notice
       tone={problem === 'none' ? 'info' : 'warning'}
-      message={t(`position.problem.${problem}`, { threshold })}
+      message={isPositionRestored ? `${problemText} ${t('position.restored')}` : problemText}
     >
       {needsSettings ? (
         <Chip icon="settings-outline" label={t('common.openSettings')} onPress={openSettings} />

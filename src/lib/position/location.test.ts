@@ -19,6 +19,10 @@ it('rejects a second cached fix', () => {
   expect(getUsableFix(receiveFix(300_000, 600_100), receiveFix(0, 600_000))).toBeNull();
 });
 
+it('rejects cached fixes that are a second apart but arrive together', () => {
+  expect(getUsableFix(receiveFix(1000, 600_005), receiveFix(0, 600_000))).toBeNull();
+});
+
 it('dates a fix by the phone clock if its own clock is offset but advancing', () => {
   const fix = getUsableFix(receiveFix(1000, 601_000), receiveFix(0, 600_000));
 

@@ -5,6 +5,9 @@ export const MAX_FIX_AGE_MS = 5_000;
 /** How far the intervals of the fix clock and the phone clock may differ between two fixes. */
 const MAX_INTERVAL_DIFFERENCE_MS = 2_000;
 
+/** Fixes that follow each other more quickly than this are replayed from a cache or a queue. */
+const MIN_LIVE_INTERVAL_MS = 500;
+
 /** A fix as the platform reports it. */
 export interface LocationFix extends Coordinates {
   /** Zero or negative if unknown. */
@@ -32,6 +35,10 @@ export const NO_POSITION: Position = {
   positionSource: 'none',
 };
 
+export function isLocationBlocked(status: string | null): status is 'denied' | 'disabled' {
+  return status === 'denied' || status === 'disabled';
+}
+
 /**
  * Returns the fix with its timestamp on the phone clock, or null if it is cached or has no valid
  * accuracy. Android's fix clock can differ from the phone clock, so a fix also counts as current
@@ -49,7 +56,8 @@ export function getUsableFix(
   const fixIntervalMs = fix.timestampMs - previous.fix.timestampMs;
   const phoneIntervalMs = receivedAtMs - previous.receivedAtMs;
   const isCurrent =
-    fixIntervalMs > 0 && Math.abs(fixIntervalMs - phoneIntervalMs) <= MAX_INTERVAL_DIFFERENCE_MS;
+    Math.min(fixIntervalMs, phoneIntervalMs) >= MIN_LIVE_INTERVAL_MS &&
+    Math.abs(fixIntervalMs - phoneIntervalMs) <= MAX_INTERVAL_DIFFERENCE_MS;
   return isCurrent ? { ...fix, timestampMs: receivedAtMs } : null;
 }
 

@@ -148,3 +148,23 @@ it('restores the saved position if a refresh yields no fix', () => {
 
   expect(state.position.lat).toBe(48);
 });
+
+it('reports the failure of a refresh that restored the saved position', () => {
+  const state = applyEvents([START, { type: 'timeout' }], toGpsPosition(buildFix({})));
+
+  expect(state.failure).toBe('noSignal');
+});
+
+it('continues a denied refresh once access is granted', () => {
+  const state = applyEvents(
+    [
+      START,
+      { type: 'access', access: 'denied', nowMs: 0 },
+      { type: 'access', access: 'granted', nowMs: 60_000 },
+      buildFixEvent(61_000, { lat: 48.27 }),
+    ],
+    toGpsPosition(buildFix({ lat: 48 })),
+  );
+
+  expect(state.position.lat).toBe(48.27);
+});

@@ -3,6 +3,7 @@ import { getDistanceM } from './geodesy';
 import {
   getCoordinates,
   getFreshFix,
+  isLocationBlocked,
   type LocationAccess,
   type LocationFix,
   NO_POSITION,
@@ -12,6 +13,9 @@ import {
 
 export const CAPTURE_TIMEOUT_MS = 30_000;
 
+/** Why a capture ended without a fix. `noSignal` is the timeout. */
+export type CaptureFailure = 'noSignal' | 'denied' | 'disabled';
+
 export type CaptureStatus =
   /** Waiting for a fix within the threshold; `position` is the best fix so far. */
   | 'acquiring'
@@ -19,10 +23,7 @@ export type CaptureStatus =
   | 'manual'
   /** Timed out with a fix that is less accurate than the threshold. */
   | 'inaccurate'
-  /** Timed out without a fix. */
-  | 'noSignal'
-  | 'denied'
-  | 'disabled'
+  | CaptureFailure
   /** No position, and no capture was requested. */
   | 'none'
   /** The user chose "no position". */
@@ -35,6 +36,8 @@ export interface CaptureState {
   startedAtMs: number | null;
   /** The position before a refresh, restored if the refresh yields no fix. */
   previousPosition: Position;
+  /** Also set after a failed refresh, when `status` describes the restored position. */
+  failure: CaptureFailure | null;
   accuracyWarnM: number;
 }
 
@@ -63,7 +66,14 @@ export function createCaptureState(
   statusWithoutPosition: CaptureStatus = 'none',
 ): CaptureState {
   const status = getSettledStatus(position, accuracyWarnM, statusWithoutPosition);
-  return { status, position, startedAtMs: null, previousPosition: NO_POSITION, accuracyWarnM };
+  return {
+    status,
+    position,
+    startedAtMs: null,
+    previousPosition: NO_POSITION,
+    failure: null,
+    accuracyWarnM,
+  };
 }
 
 /** Returns the position to save: the best fix so far, or else the one before the refresh. */
@@ -79,12 +89,23 @@ function startCapture(state: CaptureState, nowMs: number): CaptureState {
     position: NO_POSITION,
     startedAtMs: nowMs,
     previousPosition,
+    failure: null,
   };
 }
 
-function endCapture(state: CaptureState, statusWithoutPosition: CaptureStatus): CaptureState {
+function failCapture(state: CaptureState, failure: CaptureFailure): CaptureState {
+  return {
+    ...createCaptureState(getCapturedPosition(state), state.accuracyWarnM, failure),
+    failure,
+  };
+}
+
+function endCapture(state: CaptureState, failure: CaptureFailure): CaptureState {
   if (state.startedAtMs === null) return state;
-  return createCaptureState(getCapturedPosition(state), state.accuracyWarnM, statusWithoutPosition);
+  const hasFix = state.position.positionSource !== 'none';
+  return hasFix
+    ? createCaptureState(state.position, state.accuracyWarnM)
+    : failCapture(state, failure);
 }
 
 /** Once fixed, a fix outside the accuracy circle means that the user has walked on. */
@@ -105,9 +126,9 @@ function applyFix(state: CaptureState, fix: LocationFix, nowMs: number): Capture
 }
 
 function applyAccess(state: CaptureState, access: LocationAccess, nowMs: number): CaptureState {
-  const wasBlocked = state.status === 'denied' || state.status === 'disabled';
-  if (access === 'denied' || access === 'disabled') {
-    return wasBlocked ? { ...state, status: access } : endCapture(state, access);
+  const wasBlocked = isLocationBlocked(state.failure);
+  if (isLocationBlocked(access)) {
+    return wasBlocked ? failCapture(state, access) : endCapture(state, access);
   }
   return wasBlocked ? startCapture(state, nowMs) : state;
 }
@@ -130,6 +151,6 @@ export function reduceCapture(state: CaptureState, event: CaptureEvent): Capture
 }
 
 /** A blocked capture keeps its watch, so that it resumes when the user returns from Settings. */
-export function needsLocationWatch({ status, startedAtMs }: CaptureState): boolean {
-  return startedAtMs !== null || status === 'denied' || status === 'disabled';
+export function needsLocationWatch({ failure, startedAtMs }: CaptureState): boolean {
+  return startedAtMs !== null || isLocationBlocked(failure);
 }
