@@ -6,6 +6,8 @@ import { useDatabase } from './useRecordStorage';
 export type Query<Data> =
   | { status: 'loading'; data?: undefined }
   | { status: 'error'; data?: undefined; error: unknown; retry: () => void }
+  /** A failed reload keeps `data`, so that a form built on it keeps the user's input. */
+  | { status: 'error'; data: Data; error: unknown; retry: () => void }
   | { status: 'ready'; data: Data };
 
 type Loader<Arguments extends unknown[], Data> = (
@@ -32,16 +34,17 @@ export function useDatabaseQuery<Arguments extends unknown[], Data>(
     let isCurrent = true;
     let isLoading = false;
     let loadedRevision: number | null = null;
+    let lastQuery: Query<Data> = { status: 'loading' };
 
     async function loadQuery(): Promise<void> {
       isLoading = true;
       loadedRevision = database.getRevision();
       try {
-        const data = await runLoader();
-        if (isCurrent) setQuery({ status: 'ready', data });
+        lastQuery = { status: 'ready', data: await runLoader() };
       } catch (error) {
-        if (isCurrent) setQuery({ status: 'error', error, retry: loadQuery });
+        lastQuery = { ...lastQuery, status: 'error', error, retry: loadQuery };
       }
+      if (isCurrent) setQuery(lastQuery);
       isLoading = false;
       reloadIfStale();
     }
