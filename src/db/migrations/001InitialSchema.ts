@@ -81,7 +81,8 @@ CREATE TABLE finds (
 ) STRICT;
 CREATE INDEX findsByTime ON finds (excursionId, observedAt, id);
 CREATE INDEX findsBySpecies ON finds (scientificName, kingdom, excursionId, createdAt);
-CREATE INDEX findsByTemplate ON finds (templateId);
+-- Covers the map's query, which would otherwise read every row of finds.
+CREATE INDEX findsByTemplate ON finds (templateId, excursionId, lat, lon, count, id);
 CREATE INDEX findsWithoutPosition ON finds (excursionId) WHERE lat IS NULL;
 
 CREATE TABLE attributes (
