@@ -3,6 +3,7 @@ import { createTestDatabase } from '../../dev/testing/testStorage';
 import { MS_PER_HOUR } from '~/lib/time/localTime';
 import {
   activateExcursion,
+  endActiveExcursion,
   endIdleExcursion,
   getActiveExcursion,
   hasIdleExcursion,
@@ -17,6 +18,16 @@ it('ends the active excursion when another starts', async () => {
   });
 
   await database.write((transaction) => activateExcursion(transaction, 'second', 5000));
+
+  expect((await getExcursion(database, EXCURSION_ID))?.endedAt).toBe(5000);
+});
+
+it('ends no excursion before its start if the clock was set back', async () => {
+  const database = await createTestDatabase({
+    excursions: [buildExcursion({ startedAt: 5000, updatedAt: 5000 })],
+  });
+
+  await database.write((transaction) => endActiveExcursion(transaction, 1000));
 
   expect((await getExcursion(database, EXCURSION_ID))?.endedAt).toBe(5000);
 });

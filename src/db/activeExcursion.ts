@@ -33,7 +33,7 @@ export async function endIdleExcursion(transaction: Transaction, nowMs: number):
 export async function endActiveExcursion(transaction: Transaction, nowMs: number): Promise<void> {
   await endIdleExcursion(transaction, nowMs);
   await transaction.runStatement(
-    `UPDATE excursions SET endedAt = ?1, updatedAt = ?1 WHERE ${IS_ACTIVE}`,
+    `UPDATE excursions SET endedAt = max(startedAt, ?1), updatedAt = ?1 WHERE ${IS_ACTIVE}`,
     [nowMs],
   );
 }
