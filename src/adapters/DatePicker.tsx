@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { ConfirmSheet } from '~/components/ui/ConfirmSheet';
 import { useTheme } from '~/components/ui/theme';
 import { useLanguage } from '~/hooks/useLanguage';
+import { DATE_LOCALES } from '~/lib/time/formatTime';
 import type { DatePickerComponent, DatePickerProps } from '~/services/datePicker';
 
 // The value is wall-clock text, so the pickers run in UTC, where no zone can shift it.
@@ -32,7 +33,7 @@ function IosDatePicker(props: DatePickerProps): ReactElement {
         value={date}
         mode={mode}
         display="inline"
-        locale={language}
+        locale={DATE_LOCALES[language]}
         timeZoneName={TIME_ZONE}
         themeVariant={scheme}
         accentColor={colors.accent}

@@ -1,7 +1,7 @@
 import type { Language } from '~/i18n/languages';
 import { type LocalTime, toCalendarDate, toWallClock } from './localTime';
 
-const LOCALES: Record<Language, string> = { en: 'en-GB', de: 'de-DE' };
+export const DATE_LOCALES: Record<Language, string> = { en: 'en-GB', de: 'de-DE' };
 
 const DATE_STYLES = {
   full: { day: 'numeric', month: 'short', year: 'numeric' },
@@ -20,7 +20,7 @@ function getFormatter(language: Language, style: DateStyle): Intl.DateTimeFormat
   const cacheKey = `${language}:${style}`;
   const formatter =
     formatterCache.get(cacheKey) ??
-    new Intl.DateTimeFormat(LOCALES[language], { ...DATE_STYLES[style], timeZone: 'UTC' });
+    new Intl.DateTimeFormat(DATE_LOCALES[language], { ...DATE_STYLES[style], timeZone: 'UTC' });
   formatterCache.set(cacheKey, formatter);
   return formatter;
 }
