@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorNotice } from './ErrorNotice';
 import { Button } from './ui/Button';
-import { FormScreen } from './ui/FormScreen';
+import { FormScreen, type FormScrollView } from './ui/FormScreen';
 import type { ScreenProps } from './ui/Screen';
 
 export interface RecordFormActions {
@@ -26,11 +26,20 @@ export function RecordForm({
   ...headerProps
 }: RecordFormProps): ReactElement {
   const { t } = useTranslation();
+  const scrollRef = useRef<FormScrollView>(null);
+
+  function submitForm(): void {
+    form.saveAndClose();
+    // The required fields come first, so this reveals their errors if the form stays open.
+    scrollRef.current?.scrollTo({ y: 0 });
+  }
+
   return (
     <FormScreen
       {...headerProps}
       notices={<ErrorNotice error={form.saveError} />}
-      footer={<Button label={t('common.save')} onPress={form.saveAndClose} />}
+      footer={<Button label={t('common.save')} onPress={submitForm} />}
+      scrollRef={scrollRef}
     >
       {children}
       {form.confirmDeletion && (

@@ -9,7 +9,8 @@ import { FORM_OPTIONS, Stack } from '../stack';
 export type RecordingRoutes = {
   Home: undefined;
   Excursion: { excursionId: string };
-  ExcursionForm: { excursionId?: string };
+  /** `siteId` makes a new excursion a visit to that site. */
+  ExcursionForm: { excursionId?: string; siteId?: string };
   /** Without `findId`, the form records a new find. */
   FindForm: { excursionId: string; findId?: string } & FindPrefill;
   SpeciesSearch: { initialQuery: string };

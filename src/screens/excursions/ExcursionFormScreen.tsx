@@ -1,13 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateField } from '~/components/DateFields';
-import { ErrorNotice } from '~/components/ErrorNotice';
+import { RecordForm } from '~/components/RecordForm';
 import { SiteField } from '~/components/sites/SiteField';
-import { Button } from '~/components/ui/Button';
-import { FormScreen } from '~/components/ui/FormScreen';
 import { OptionField } from '~/components/ui/OptionField';
-import { QueryView } from '~/components/ui/QueryView';
-import { Screen } from '~/components/ui/Screen';
+import { QueryScreen } from '~/components/ui/QueryScreen';
 import { TextField } from '~/components/ui/TextField';
 import { useQuery } from '~/hooks/useQuery';
 import type { RootScreenProps } from '~/navigation/types';
@@ -18,15 +15,11 @@ function ExcursionForm({ title, data }: { title: string; data: ExcursionFormData
   const form = useExcursionForm(data);
   const { fields, updateFields } = form;
   return (
-    <FormScreen
-      title={title}
-      notices={<ErrorNotice error={form.saveError} />}
-      footer={<Button label={t('common.save')} onPress={form.saveExcursion} />}
-    >
+    <RecordForm title={title} deleteLabel={t('excursions.delete')} form={form}>
       <TextField
         label={t('common.name')}
         isRequired
-        autoFocus={!data.excursion}
+        autoFocus={!data.excursion && !data.site}
         placeholder={t('excursions.namePlaceholder')}
         error={form.isNameMissing ? t('common.nameRequired') : undefined}
         value={fields.name}
@@ -59,28 +52,15 @@ function ExcursionForm({ title, data }: { title: string; data: ExcursionFormData
         value={fields.notes}
         onChangeText={(notes) => updateFields({ notes })}
       />
-      {data.excursion && (
-        <Button
-          variant="destructive"
-          icon="trash-outline"
-          label={t('excursions.delete')}
-          onPress={form.deleteExcursion}
-          className="m-4"
-        />
-      )}
-    </FormScreen>
+    </RecordForm>
   );
 }
 
 export function ExcursionFormScreen({ route }: RootScreenProps<'ExcursionForm'>): ReactElement {
   const { t } = useTranslation();
-  const { excursionId } = route.params;
-  const query = useQuery(loadExcursionForm, excursionId);
+  const { excursionId, siteId } = route.params;
+  const query = useQuery(loadExcursionForm, excursionId, siteId);
   const title = t(excursionId ? 'excursions.edit' : 'excursions.new');
   if (query.data) return <ExcursionForm title={title} data={query.data} />;
-  return (
-    <Screen title={title} dismissal="close">
-      <QueryView query={query} />
-    </Screen>
-  );
+  return <QueryScreen title={title} dismissal="close" query={query} />;
 }
