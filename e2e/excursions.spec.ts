@@ -22,6 +22,17 @@ test('deletes a swiped excursion after a confirmation with its find count', asyn
   await expect(app.getText('No excursions yet')).toBeVisible();
 });
 
+test('leaves one screen for a double tap on Close', async ({ app }) => {
+  await app.insertRecords({ excursions: [buildExcursion()] });
+  await app.openExcursion('Isarauen North');
+  await app.pressButton('Edit');
+  await app.getTextbox('Name').waitFor();
+
+  await app.getButton('Close').dblclick({ delay: 30 });
+
+  await expect(app.getButton('Edit')).toBeVisible();
+});
+
 test('searches excursions by species', async ({ app }) => {
   await app.insertRecords({
     excursions: [buildExcursion(), buildExcursion({ id: 'other', name: 'Heath' })],

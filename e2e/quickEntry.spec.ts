@@ -58,6 +58,16 @@ test('records exactly ten finds for ten quick taps on one spot', async ({ app })
   await expect(app.getButton(ROBIN_CHIP)).toContainText('11');
 });
 
+test('records one find for a double tap on a result that covers a chip', async ({ app }) => {
+  await openActiveExcursion(app, { finds: [ROBIN, buildFind(SAMPLE_TAXA.blueTit)] });
+  await app.getTextbox('Add a species').fill('Sedge');
+
+  await app.getButton('Keep “Sedge” as typed').dblclick();
+  await app.getByTestId('find').filter({ hasText: 'Sedge' }).waitFor();
+
+  expect((await app.readRecords()).finds).toHaveLength(3);
+});
+
 test('removes a quick find with Undo', async ({ app }) => {
   await openActiveExcursion(app, { finds: [ROBIN] });
   await app.pressButton(ROBIN_CHIP);

@@ -1,4 +1,4 @@
-import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { createTestServices } from '../dev/testing/testServices';
 import { App } from './App';
@@ -20,6 +20,19 @@ it('opens a new excursion after saving it', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
 
   expect(await screen.findByText('No finds yet')).toBeOnTheScreen();
+});
+
+it('returns from a dialog to the unchanged form with the back button', async () => {
+  const services = createTestServices();
+  render(<App services={services} />);
+  fireEvent.press(await screen.findByRole('button', { name: 'New excursion' }));
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Isarauen North');
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  await screen.findByText('Discard changes?');
+
+  await act(async () => services.backButton.pressButton());
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Isarauen North');
 });
 
 it('starts in the stored language', async () => {

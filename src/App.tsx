@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 import { ErrorBoundary } from './components/ErrorBoundary';
+import { DoubleTapGuard } from './components/ui/DoubleTapGuard';
 import { LoadingState } from './components/ui/QueryView';
 import { FILL_STYLE, ThemeProvider } from './components/ui/theme';
 import { useColorScheme } from './hooks/useColorScheme';
@@ -28,7 +29,9 @@ function ThemedApp(): ReactElement {
   return (
     <ThemeProvider scheme={scheme}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      <ErrorBoundary>{canDraw && <RecordsGate />}</ErrorBoundary>
+      <DoubleTapGuard>
+        <ErrorBoundary>{canDraw && <RecordsGate />}</ErrorBoundary>
+      </DoubleTapGuard>
     </ThemeProvider>
   );
 }

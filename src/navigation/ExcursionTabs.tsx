@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -20,6 +21,7 @@ const Tab = createBottomTabNavigator<Record<TabName, undefined>>();
 export function ExcursionTabs({ navigation, route }: RootScreenProps<'Excursion'>): ReactElement {
   const { t } = useTranslation();
   const query = useQuery(getExcursionSummary, route.params.excursionId);
+  const isFocused = useIsFocused();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const excursion = query.data;
   if (!excursion) {
@@ -36,7 +38,7 @@ export function ExcursionTabs({ navigation, route }: RootScreenProps<'Excursion'
     <>
       <RecordingBar />
       {/* With the keyboard up, the search results need the header's space. */}
-      {!isKeyboardVisible && <ExcursionHeader excursion={excursion} />}
+      {!(isFocused && isKeyboardVisible) && <ExcursionHeader excursion={excursion} />}
       <Tab.Navigator
         key={excursion.id}
         backBehavior="none"

@@ -1,8 +1,9 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
-import { PortalHost } from '@rn-primitives/portal';
 import { type ReactElement, useMemo } from 'react';
 import { DialogHost } from '~/components/DialogHost';
 import { ToastHost } from '~/components/ToastHost';
+import { useDoubleTapGuard } from '~/components/ui/DoubleTapGuard';
+import { OverlayHost } from '~/components/ui/Overlay';
 import { useTheme } from '~/components/ui/theme';
 import { ImportJobToast } from '~/screens/databases/ImportJobToast';
 import { RecordingSessionProvider } from '~/screens/startup/RecordingSessionProvider';
@@ -15,7 +16,7 @@ import { photoRoutes } from './routes/photoRoutes';
 import { recordingRoutes } from './routes/recordingRoutes';
 import { settingsRoutes } from './routes/settingsRoutes';
 import { templateRoutes } from './routes/templateRoutes';
-import { Stack } from './stack';
+import { DEFAULT_OPTIONS, Stack } from './stack';
 
 function useNavigationTheme(): Theme {
   const { scheme, colors } = useTheme();
@@ -26,24 +27,30 @@ function useNavigationTheme(): Theme {
 }
 
 export function RootNavigator(): ReactElement {
+  const blockSecondTap = useDoubleTapGuard();
   return (
-    <NavigationContainer theme={useNavigationTheme()} documentTitle={{ enabled: false }}>
-      <RecordingSessionProvider>
-        <Stack.Navigator initialRouteName="Home" screenOptions={{ headerShown: false }}>
-          {recordingRoutes}
-          {mapRoutes}
-          {photoRoutes}
-          {monitoringRoutes}
-          {templateRoutes}
-          {databaseRoutes}
-          {exportRoutes}
-          {backupRoutes}
-          {settingsRoutes}
-        </Stack.Navigator>
-      </RecordingSessionProvider>
+    <NavigationContainer
+      theme={useNavigationTheme()}
+      documentTitle={{ enabled: false }}
+      onStateChange={blockSecondTap}
+    >
+      <OverlayHost>
+        <RecordingSessionProvider>
+          <Stack.Navigator initialRouteName="Home" screenOptions={DEFAULT_OPTIONS}>
+            {recordingRoutes}
+            {mapRoutes}
+            {photoRoutes}
+            {monitoringRoutes}
+            {templateRoutes}
+            {databaseRoutes}
+            {exportRoutes}
+            {backupRoutes}
+            {settingsRoutes}
+          </Stack.Navigator>
+        </RecordingSessionProvider>
+        <DialogHost />
+      </OverlayHost>
       <ImportJobToast />
-      <DialogHost />
-      <PortalHost />
       <ToastHost />
     </NavigationContainer>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -14,6 +15,7 @@ export interface FieldProps {
 }
 
 export function FieldError({ message }: { message: string }): ReactElement {
+  useAnnouncement(message);
   return (
     <View role="alert" className="flex-row gap-1">
       <View className="pt-0.5">

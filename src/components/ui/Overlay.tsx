@@ -1,10 +1,53 @@
-import { Portal } from '@rn-primitives/portal';
-import { type ReactElement, type ReactNode, useEffect, useId } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Portal, PortalHost } from '@rn-primitives/portal';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useContext,
+  useEffect,
+  useId,
+  useState,
+} from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { useBackButton } from '~/hooks/useBackButton';
+import { useDoubleTapGuard } from './DoubleTapGuard';
+import { FadeInView } from './FadeInView';
+import { useTheme } from './theme';
+
+const OverlayCountContext = createContext<(delta: 1 | -1) => void>(() => undefined);
+
+/** Draws the open overlays above `children`. */
+export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
+  const blockSecondTap = useDoubleTapGuard();
+  const [overlayCount, setOverlayCount] = useState(0);
+  const changeOverlayCount = useCallback(
+    (delta: number) => {
+      setOverlayCount((count) => count + delta);
+      blockSecondTap();
+    },
+    [blockSecondTap],
+  );
+  return (
+    <OverlayCountContext value={changeOverlayCount}>
+      {/* Phones ignore `aria-modal` on a View. A collapsable one would reparent the screens. */}
+      <View
+        collapsable={false}
+        accessibilityElementsHidden={overlayCount > 0}
+        importantForAccessibility={overlayCount > 0 ? 'no-hide-descendants' : 'auto'}
+        className="flex-1"
+      >
+        {children}
+      </View>
+      <PortalHost />
+    </OverlayCountContext>
+  );
+}
 
 interface OverlayProps {
   label: string;
+  /** Called for Android's back button and VoiceOver's escape gesture. */
   onBackPress: () => void;
   children: ReactNode;
 }
@@ -16,19 +59,29 @@ interface OverlayProps {
  */
 export function Overlay({ label, onBackPress, children }: OverlayProps): ReactElement {
   const portalName = useId();
+  const { colors } = useTheme();
+  const changeOverlayCount = useContext(OverlayCountContext);
   useBackButton(onBackPress);
-  useEffect(() => Keyboard.dismiss(), []);
+  useAnnouncement(label);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    changeOverlayCount(1);
+    return () => changeOverlayCount(-1);
+  }, [changeOverlayCount]);
+
   return (
     <Portal name={portalName}>
-      <View
+      <FadeInView
         key={portalName}
         role="dialog"
         aria-modal
         aria-label={label}
-        className="absolute inset-0 bg-scrim"
+        onAccessibilityEscape={onBackPress}
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
       >
         {children}
-      </View>
+      </FadeInView>
     </Portal>
   );
 }

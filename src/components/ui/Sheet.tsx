@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveKeyboard } from './AboveKeyboard';
+import { FadeInView } from './FadeInView';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { BAR_MAX_FONT_SCALE, Text } from './Text';
@@ -29,26 +30,31 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
           style={{ minHeight: insets.top + MIN_SCRIM_HEIGHT }}
           onPress={() => onClose()}
         />
-        <View className="shrink rounded-t-2xl bg-surface" style={{ paddingBottom: insets.bottom }}>
-          <View className="flex-row items-center py-2 pl-4 pr-2">
-            <Text
-              role="heading"
-              variant="header"
-              numberOfLines={3}
-              maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-              className="flex-1"
-            >
-              {title}
-            </Text>
-            <IconButton
-              icon="close"
-              color="secondary"
-              label={t('common.close')}
-              onPress={onClose}
-            />
+        <FadeInView initialOffsetY={20} style={{ flexShrink: 1 }}>
+          <View
+            className="shrink rounded-t-2xl bg-surface"
+            style={{ paddingBottom: insets.bottom }}
+          >
+            <View className="flex-row items-center py-2 pl-4 pr-2">
+              <Text
+                role="heading"
+                variant="header"
+                numberOfLines={3}
+                maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+                className="flex-1"
+              >
+                {title}
+              </Text>
+              <IconButton
+                icon="close"
+                color="secondary"
+                label={t('common.close')}
+                onPress={onClose}
+              />
+            </View>
+            {children}
           </View>
-          {children}
-        </View>
+        </FadeInView>
       </AboveKeyboard>
     </Overlay>
   );

@@ -76,7 +76,6 @@ function CountControl({ find }: { find: FindSummary }): ReactElement {
         testID="count"
         variant={(find.count ?? 0) < 1000 ? 'header' : 'metadata'}
         weight="semibold"
-        className="tabular-nums"
       >
         {find.count}
       </Text>

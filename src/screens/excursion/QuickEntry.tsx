@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type TextInput, View } from 'react-native';
 import { TaxonSuggestions } from '~/components/taxa/TaxonSuggestions';
+import { useDoubleTapGuard } from '~/components/ui/DoubleTapGuard';
 import { SearchField } from '~/components/ui/SearchField';
 import { listSpeciesTotals } from '~/db/speciesTotals';
 import { useQuery } from '~/hooks/useQuery';
@@ -21,11 +22,13 @@ export function QuickEntry({ excursion, children }: QuickEntryProps): ReactEleme
   const inputRef = useRef<TextInput>(null);
   const [searchText, setSearchText] = useState('');
   const recordFind = useQuickRecording(excursion);
+  const blockSecondTap = useDoubleTapGuard();
   const totals = useQuery(listSpeciesTotals, excursion.id).data;
   const isSearching = searchText !== '';
 
   function recordSearchResult(identification: Identification): void {
     setSearchText('');
+    blockSecondTap();
     inputRef.current?.focus();
     recordFind(identification);
   }
@@ -33,7 +36,7 @@ export function QuickEntry({ excursion, children }: QuickEntryProps): ReactEleme
   return (
     <View className="flex-1">
       <View className="flex-1">
-        <View aria-hidden={isSearching} className="flex-1">
+        <View collapsable={false} aria-hidden={isSearching} className="flex-1">
           <View className="flex-1 overflow-hidden">{children}</View>
           <View className="border-t border-border bg-surface pt-1">
             <LockedValues excursionId={excursion.id} />

@@ -70,7 +70,6 @@ export function SpeciesTotalList({
             {...TAB_LIST_PROPS}
             data={[...totals].sort((first, second) => second.presenceCount - first.presenceCount)}
             keyExtractor={getSpeciesKey}
-
             renderItem={({ item: total }) => (
               <SpeciesTotalRow total={total} onPress={() => onSelect(total.scientificName)} />
             )}
