@@ -230,6 +230,42 @@ describe('ranking', () => {
     ]);
   });
 
+  it.each(['ran f', 'r fri', 'ranfri'])(
+    'lists a matching species epithet before a matching subspecies epithet for %s',
+    async (text) => {
+      await importNames(
+        buildChecklistName('Ranunculus acris subsp. friesianus', { vernacularDe: 'Hahnenfuß' }),
+        buildChecklistName('Ranunculus frigidus'),
+      );
+
+      expect(await listNames(text)).toEqual([
+        'Ranunculus frigidus',
+        'Ranunculus acris subsp. friesianus',
+      ]);
+    },
+  );
+
+  it('ranks the name of a section like a species epithet', async () => {
+    await importNames(
+      buildChecklistName('Taraxacum rubicundum'),
+      buildChecklistName('Taraxacum sect. Ruderalia', { vernacularDe: 'Wiesen-Löwenzähne' }),
+    );
+
+    expect(await listNames('tar ru')).toEqual([
+      'Taraxacum sect. Ruderalia',
+      'Taraxacum rubicundum',
+    ]);
+  });
+
+  it('lists a compound that ends with the text before one that starts with it', async () => {
+    await writeChecklist(storage.reference, { id: 'regional', kind: 'regional' }, [
+      buildChecklistName('Lappula', { vernacularDe: 'Igelsame' }),
+      buildChecklistName('Erinaceus europaeus', { vernacularDe: 'Braunbrustigel' }),
+    ]);
+
+    expect(await listNames('igel')).toEqual(['Erinaceus europaeus', 'Lappula']);
+  });
+
   it('lists the recent names for an empty text', async () => {
     const history = [
       buildRecorded('Pica pica', 'Animalia'),

@@ -1,6 +1,6 @@
 import { ORGANISM_GROUPS } from '~/lib/entities';
 import type { TermMatch } from '~/lib/taxa/nameMatches';
-import { PRIORITIES, TERM_KINDS } from '~/lib/taxa/searchTerms';
+import { hasEpithetPrefix, PRIORITIES, TERM_KINDS } from '~/lib/taxa/searchTerms';
 import {
   getWordUpperBound,
   isVernacularKind,
@@ -8,6 +8,10 @@ import {
   type TermScan,
 } from '~/lib/taxa/termScan';
 import { JOIN_TERM_NAMES, type SearchScope } from './searchScope';
+
+const KEY_COLUMNS = 'priority, term, segmentId, nameId';
+const RANKING_ORDER = `ORDER BY tier, priority, isWholeWord DESC, matchType, isWholeSuffix DESC,
+  termLength, scanIndex, term`;
 
 type MatchRow = Omit<TermMatch, 'kind' | 'isExact'> & { scanIndex: number };
 
@@ -19,15 +23,20 @@ export interface MatchLimits {
   total: number;
 }
 
-function getConditionSql(scope: SearchScope, scan: TermScan, bindText: BindText): string {
+/** Returns null if every term in the range of `scan` matches a pattern. */
+function getPatternSql({ patterns, lowerBound }: TermScan, bindText: BindText): string | null {
+  if (patterns.includes('*') || patterns.includes(`${lowerBound}*`)) return null;
   // The unary plus stops SQLite from compiling the statement again to analyse the bound pattern.
-  const patternTests = scan.patterns.map((pattern) => `+term GLOB ${bindText(pattern)}`);
+  return `(${patterns.map((pattern) => `term GLOB +${bindText(pattern)}`).join(' OR ')})`;
+}
+
+function getConditionSql(scope: SearchScope, scan: TermScan, bindText: BindText): string {
   const conditions = [
     `kind = ${TERM_KINDS[scan.kind]}`,
     `priority IN (${scan.priorities.join()})`,
     `term >= ${bindText(scan.lowerBound)} AND term < ${bindText(scan.upperBound)}`,
     scope.organismGroup && `groupIndex = ${ORGANISM_GROUPS.indexOf(scope.organismGroup)}`,
-    `(${patternTests.join(' OR ')})`,
+    getPatternSql(scan, bindText),
     scan.lengthRange && `length(term) BETWEEN ${scan.lengthRange.join(' AND ')}`,
     'NOT isLookupOnly',
   ];
@@ -39,25 +48,30 @@ function getTierSql({ matchType }: TermScan): string {
   return matchType === 'weak' ? `max(priority, ${PRIORITIES.base - 1})` : 'priority';
 }
 
+/** Returns the columns by which matches of one priority are ordered. */
+function getRankingColumnsSql(scan: TermScan, bindText: BindText): string {
+  const endsAtWordBoundary = `term < ${bindText(getWordUpperBound(scan.lowerBound))}`;
+  const isSuffix = scan.kind === 'vernacularSuffix';
+  return `${isSuffix ? 0 : endsAtWordBoundary} AS isWholeWord,
+    ${isSuffix ? endsAtWordBoundary : 0} AS isWholeSuffix,
+    ${isVernacularKind(scan.kind) ? 'length(term)' : 0} AS termLength`;
+}
+
 function getScanSql(scope: SearchScope, scan: TermScan, limit: number, bindText: BindText): string {
   const segmentIds = scope.segments.filter(({ isSelected }) => isSelected).map(({ id }) => id);
-  const isVernacular = isVernacularKind(scan.kind);
-  const isWholeWord =
-    scan.kind === 'vernacularSuffix'
-      ? '0'
-      : `term < ${bindText(getWordUpperBound(scan.lowerBound))}`;
-  const selectSql = `
-    SELECT priority, term, segmentId, nameId,
-      ${isWholeWord} AS isWholeWord, ${isVernacular ? 'length(term)' : '0'} AS termLength
-    FROM terms WHERE ${getConditionSql(scope, scan, bindText)}`;
+  const rankingColumns = getRankingColumnsSql(scan, bindText);
+  const source = `FROM terms WHERE ${getConditionSql(scope, scan, bindText)}`;
   // These ranges are small enough to sort. Common species have the shortest vernacular names.
-  if (isVernacular || scan.matchType === 'exact') {
-    return `${selectSql} AND segmentId IN (${segmentIds.join()})
-      ORDER BY priority, isWholeWord DESC, termLength LIMIT ${limit}`;
+  if (isVernacularKind(scan.kind) || scan.matchType === 'exact') {
+    return `SELECT ${KEY_COLUMNS}, ${rankingColumns} ${source} AND segmentId IN (${segmentIds.join()})
+      ORDER BY priority, isWholeWord DESC, isWholeSuffix DESC, termLength LIMIT ${limit}`;
   }
   // SQLite merges the segments in index order and stops at `limit`.
-  const segmentQueries = segmentIds.map((id) => `${selectSql} AND segmentId = ${id}`);
-  return `${segmentQueries.join(' UNION ALL ')} ORDER BY priority, term LIMIT ${limit}`;
+  const segmentQueries = segmentIds.map(
+    (id) => `SELECT ${KEY_COLUMNS} ${source} AND segmentId = ${id}`,
+  );
+  return `SELECT *, ${rankingColumns}
+    FROM (${segmentQueries.join(' UNION ALL ')} ORDER BY priority, term LIMIT ${limit})`;
 }
 
 /** Runs `scans` in one statement, and returns the best matches in ranking order. */
@@ -75,18 +89,21 @@ export async function listTermMatches(
       ${MATCH_TYPES.indexOf(scan.matchType)} AS matchType
     FROM (${getScanSql(scope, scan, limits.perScan, bindText)})`,
   );
-  const ranking =
-    'ORDER BY tier, priority, isWholeWord DESC, matchType, termLength, scanIndex, term';
   const rows = await scope.reader.getRows<MatchRow>(
     `SELECT scanIndex, term, scientificName, kingdom
-     FROM (SELECT * FROM (${scanQueries.join(' UNION ALL ')}) ${ranking} LIMIT ${limits.total}) AS terms
-     ${JOIN_TERM_NAMES} ${ranking}`,
+     FROM (SELECT * FROM (${scanQueries.join(' UNION ALL ')}) ${RANKING_ORDER} LIMIT ${limits.total}) AS terms
+     ${JOIN_TERM_NAMES} ${RANKING_ORDER}`,
     parameters,
   );
-  return rows.flatMap(({ scanIndex, term, scientificName, kingdom }) => {
+  const matches: TermMatch[] = [];
+  const laterWordMatches: TermMatch[] = [];
+  for (const { scanIndex, term, scientificName, kingdom } of rows) {
     const scan = scans[scanIndex];
-    return scan
-      ? [{ scientificName, kingdom, term, kind: scan.kind, isExact: scan.matchType === 'exact' }]
-      : [];
-  });
+    if (!scan) continue;
+    const { kind, matchType, epithetPrefix } = scan;
+    const match = { scientificName, kingdom, term, kind, isExact: matchType === 'exact' };
+    if (!epithetPrefix || hasEpithetPrefix(scientificName, epithetPrefix)) matches.push(match);
+    else laterWordMatches.push(match);
+  }
+  return [...matches, ...laterWordMatches];
 }

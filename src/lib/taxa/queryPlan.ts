@@ -15,12 +15,15 @@ const NAME_BEFORE_AUTHOR_PATTERN = /^\s*(\S+\s.*?)\s+(\(|\p{Lu}|auct)/u;
 
 function planNameScan(words: readonly string[]): TermScan {
   const [genus = '', epithet = ''] = words;
+  const nameScan = createPrefixScan('scientificName', genus, [toWordPattern(words)]);
+  if (words.length === 1) return nameScan;
+  if (words.length > 2) return { ...nameScan, priorities: INFRASPECIFIC_PRIORITIES };
   // The longer prefix selects the smaller range of the index.
-  if (words.length === 2 && genus.length <= GENUS_PREFIX_LENGTH && epithet.length > genus.length) {
-    return createPrefixScan('epithet', epithet, [toWordPattern([epithet, genus])]);
-  }
-  const scan = createPrefixScan('scientificName', genus, [toWordPattern(words)]);
-  return words.length > 2 ? { ...scan, priorities: INFRASPECIFIC_PRIORITIES } : scan;
+  const scan =
+    genus.length <= GENUS_PREFIX_LENGTH && epithet.length > genus.length
+      ? createPrefixScan('epithet', epithet, [toWordPattern([epithet, genus])])
+      : nameScan;
+  return { ...scan, epithetPrefix: epithet };
 }
 
 function planCodeScan(code: string, genusLength: number): TermScan {

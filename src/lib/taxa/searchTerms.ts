@@ -79,6 +79,14 @@ function listEpithetTerms(nameKey: string): SearchTerm[] {
     .map((epithet) => ({ kind: 'epithet', text: `${epithet} ${genusPrefix}` }));
 }
 
+/** Tests the word after the genus, and in `Taraxacum sect. Ruderalia` also the one after the rank. */
+export function hasEpithetPrefix(scientificName: string, prefix: string): boolean {
+  const [, secondWord = '', thirdWord = ''] = getNameKey(scientificName).split(' ');
+  return (
+    secondWord.startsWith(prefix) || (RANK_WORDS.has(secondWord) && thirdWord.startsWith(prefix))
+  );
+}
+
 function listVernacularTerms(vernacularName: string): SearchTerm[] {
   if (!vernacularName) return [];
   const words = splitWords(vernacularName);

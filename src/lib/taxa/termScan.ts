@@ -22,6 +22,8 @@ export interface TermScan {
   patterns: readonly string[];
   priorities: readonly number[];
   lengthRange?: readonly [min: number, max: number];
+  /** Set for a genus and one more word. Names that have it only after their epithet rank last. */
+  epithetPrefix?: string;
   matchType: (typeof MATCH_TYPES)[number];
 }
 
