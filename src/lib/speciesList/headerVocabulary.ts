@@ -18,6 +18,7 @@ const HEADER_PATTERNS = [
   ['kingdom', /^(taxon)?(kingdom|reich|regnum)(name)?$/],
   ['genus', /^(taxon)?(genus|generic|gattungs?)(name)?$/],
   ['epithet', /^(specific|species|art)?epithet(on)?$|^art(zusatz|beiname)$/],
+  ['infraspecificEpithet', /^(infra|sub)spe(cific|cies|zies)(epithet)?$|^(unterart|subsp|ssp)$/],
   ['unrelated', /famil|order|ordnung|class|klasse|group|gruppe/],
   ['vernacular', /vernacular|trivialname|volksname|^(deutsch|german|english|englisch)$/],
   [

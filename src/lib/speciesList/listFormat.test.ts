@@ -34,6 +34,7 @@ describe('the suggested mapping', () => {
     ['a verbatim name', 'NameAsPublished;Taxon', 'Parus ater;Periparus ater', 1],
     ['names with authors', 'Taxon;Species', 'Aeshna mixta Latreille;Aeshna mixta', 1],
     ['host plants', 'Host;Scientific name', 'Urtica dioica;Aglais', 1],
+    ['subspecies beside whole names', 'Taxon;Subspecies', 'Parus major major;major', 0],
     ['flags', 'Accepted;Taxon', 'TRUE;Poa annua', 1],
   ])('ignores a column of %s', (_, header, row, scientificName) => {
     expect(suggestFormatOfLines(header, row).mapping).toEqual({ scientificName });
@@ -64,6 +65,19 @@ describe('the suggested mapping', () => {
 
     expect(mapping).toEqual({ scientificName: 1, epithet: 2 });
   });
+
+  it.each(['Gattung;Art;Unterart', 'genus;specificEpithet;infraspecificEpithet'])(
+    'maps all three name parts of the headers %s',
+    (header) => {
+      const { mapping } = suggestFormatOfLines(
+        header,
+        'Rana;arvalis;',
+        'Rana;arvalis;wolterstorffi',
+      );
+
+      expect(mapping).toEqual({ scientificName: 0, epithet: 1, infraspecificEpithet: 2 });
+    },
+  );
 
   it.each([
     ['Name;Ort', 'Anna Berg;Passau'],

@@ -25,6 +25,20 @@ describe('parseSpeciesRecord', () => {
   });
 
   it.each([
+    ['Motacilla;alba;;species', 'Motacilla alba'],
+    ['Motacilla;alba;yarrellii;subspecies', 'Motacilla alba yarrellii'],
+    ['Motacilla;alba;alba;', 'Motacilla alba alba'],
+    ['Motacilla;alba yarrellii;yarrellii;', 'Motacilla alba yarrellii'],
+    ['Motacilla;alba;Motacilla alba yarrellii;', 'Motacilla alba yarrellii'],
+    ['Poa;annua;reptans;Varietät', 'Poa annua var. reptans'],
+    ['Poa;annua;var. reptans;variety', 'Poa annua var. reptans'],
+  ])('joins the name parts and the rank %s into %s', (row, expectedName) => {
+    const mapping = { scientificName: 0, epithet: 1, infraspecificEpithet: 2, rank: 3 };
+
+    expect(parseSpeciesRecord(row.split(';'), mapping)?.scientificName).toBe(expectedName);
+  });
+
+  it.each([
     ['Parus caeruleus', 'Cyanistes caeruleus (Linnaeus, 1758)', 'Cyanistes caeruleus'],
     ['Parus major', 'Parus major', null],
     ['Parus major', 'Parus major Linnaeus, 1758', null],

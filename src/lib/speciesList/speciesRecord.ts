@@ -1,5 +1,10 @@
 import { splitAuthorCitation } from './authorCitation';
-import { appendEpithet, normalizeCell, replaceUnderscores } from './cellText';
+import {
+  appendEpithet,
+  appendInfraspecificEpithet,
+  normalizeCell,
+  replaceUnderscores,
+} from './cellText';
 import { normalizeKingdom, normalizeRank } from './classification';
 
 /** The fields that describe a name without being part of it. */
@@ -12,7 +17,12 @@ export const DETAIL_FIELDS = [
   'vernacular',
 ] as const;
 
-export const MAPPED_FIELDS = ['scientificName', 'epithet', ...DETAIL_FIELDS] as const;
+export const MAPPED_FIELDS = [
+  'scientificName',
+  'epithet',
+  'infraspecificEpithet',
+  ...DETAIL_FIELDS,
+] as const;
 
 export type MappedField = (typeof MAPPED_FIELDS)[number];
 
@@ -43,7 +53,11 @@ export function parseSpeciesRecord(
     return columnIndex === undefined ? '' : normalizeCell(cells[columnIndex]);
   }
 
-  const nameText = replaceUnderscores(appendEpithet(getCell('scientificName'), getCell('epithet')));
+  const rank = normalizeRank(getCell('rank'));
+  const speciesText = appendEpithet(getCell('scientificName'), getCell('epithet'));
+  const nameText = replaceUnderscores(
+    appendInfraspecificEpithet(speciesText, getCell('infraspecificEpithet'), rank),
+  );
   if (!LETTER_PATTERN.test(nameText)) return null;
   const { name, author } = splitAuthorCitation(nameText, getCell('author'));
   const acceptedText = replaceUnderscores(getCell('acceptedName'));
@@ -55,7 +69,7 @@ export function parseSpeciesRecord(
   return {
     scientificName: name,
     author,
-    rank: normalizeRank(getCell('rank')),
+    rank,
     family: getCell('family'),
     kingdom: normalizeKingdom(getCell('kingdom')),
     acceptedName: isSynonym ? acceptedName : null,

@@ -115,7 +115,12 @@ export function suggestMapping(headers: readonly string[], dataRows: CellTable):
       .map((column) => suggestNameColumn(column, epithetColumn)),
   );
   const otherColumns = columns.filter((column) => column.index !== name?.mapping.scientificName);
-  const otherEntries = DETAIL_FIELDS.flatMap((field) => {
+  // A column of whole names includes the infraspecific epithet already.
+  const isNameSplit = name?.mapping.epithet !== undefined;
+  const otherFields: readonly MappedField[] = isNameSplit
+    ? ['infraspecificEpithet', ...DETAIL_FIELDS]
+    : DETAIL_FIELDS;
+  const otherEntries = otherFields.flatMap((field) => {
     const column = findFieldColumn(otherColumns, field);
     return column ? [[field, column.index] as const] : [];
   });

@@ -26,7 +26,11 @@ export function MappingRows({ columns, mapping, onChange }: MappingRowsProps): R
     <OptionRow
       key={field}
       title={t(`speciesImport.fields.${field}`)}
-      description={field === 'epithet' ? t('speciesImport.epithetHint') : undefined}
+      description={
+        field === 'epithet' || field === 'infraspecificEpithet'
+          ? t('speciesImport.epithetHint')
+          : undefined
+      }
       options={options}
       value={mapping[field] ?? null}
       onChange={(columnIndex) => onChange({ ...mapping, [field]: columnIndex ?? undefined })}
