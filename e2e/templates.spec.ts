@@ -110,6 +110,17 @@ test('repeated drags land on the target row in a scrolled list', async ({ app })
   expect(attributes.map(({ order }) => order)).toEqual([2, 0, 1, 3, 4, 5, 7, 9, 8, 6, 10, 11]);
 });
 
+test('a template with 200 attributes refuses another at once', async ({ app }) => {
+  await app.insertRecords({ attributes: buildAttributes(...Array(200).fill({})) });
+  await app.openMenuEntry('Templates');
+  await openTemplate(app, 'Basic find');
+
+  // The list's end moves while its rows are rendered.
+  await app.getButton('Add attribute').dispatchEvent('click');
+
+  await expect(app.getText('A template can have at most 200 attributes.')).toBeVisible();
+});
+
 test('adding the key of a deleted attribute restores it with its values', async ({ app }) => {
   const attributes = buildAttributes({ label: 'Höhe', key: 'hoehe', type: 'number' });
   const finds = [buildFind({ values: { [attributes[0]!.id]: 12 } })];

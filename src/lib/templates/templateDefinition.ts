@@ -5,7 +5,7 @@ import { listViolations, type Violation } from '../attributes/violations';
 import { createId } from '../ids';
 import { TemplateError } from './templateError';
 
-const MAX_ATTRIBUTE_COUNT = 200;
+export const MAX_ATTRIBUTE_COUNT = 200;
 const MAX_VERSION = 1_000_000_000;
 
 /** A template with the attributes that its form shows, in form order. */

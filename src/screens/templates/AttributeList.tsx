@@ -73,10 +73,10 @@ export function AttributeList({ editor, header, ref }: AttributeListProps): Reac
       }
       ListFooterComponent={
         <>
-          <AddAttributeRow onPress={editor.openAttribute} />
+          <AddAttributeRow onPress={editor.addAttribute} />
           <DeletedAttributes
             attributes={editor.deletedAttributes}
-            onRestore={editor.upsertAttribute}
+            onRestore={editor.restoreAttribute}
           />
         </>
       }

@@ -89,7 +89,7 @@ export function AttributeRow(props: AttributeRowProps): ReactElement {
             onPress: () => editor.deleteAttribute(attribute.id),
           },
         ]}
-        onPress={() => editor.openAttribute(attribute)}
+        onPress={() => editor.editAttribute(attribute)}
         trailing={hasMoveButtons ? <MoveButtons {...props} /> : <DragHandle {...props} />}
         className="flex-row items-center gap-3 py-2.5 pl-4"
       >

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AboveKeyboard } from '~/components/ui/AboveKeyboard';
 import { ButtonPair } from '~/components/ui/ButtonPair';
 import { QueryView } from '~/components/ui/QueryView';
-import { Screen } from '~/components/ui/Screen';
+import { Footer, Screen } from '~/components/ui/Screen';
 import { TextField } from '~/components/ui/TextField';
 import { useQuery } from '~/hooks/useQuery';
 import type { RootScreenProps } from '~/navigation/types';
@@ -50,10 +51,12 @@ function TemplateForm({ title, data }: { title: string; data: TemplateEditorData
         data.template ? t('templates.version', { version: data.template.version }) : undefined
       }
       dismissal="close"
-      footer={footer}
     >
-      <TemplateErrorNotice error={editor.saveError} />
-      <AttributeList ref={listRef} editor={editor} header={nameField} />
+      <AboveKeyboard>
+        <TemplateErrorNotice error={editor.saveError} />
+        <AttributeList ref={listRef} editor={editor} header={nameField} />
+        <Footer>{footer}</Footer>
+      </AboveKeyboard>
     </Screen>
   );
 }

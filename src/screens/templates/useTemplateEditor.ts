@@ -18,6 +18,7 @@ import {
 import { describeViolation } from '~/lib/attributes/violations';
 import type { Attribute, Template } from '~/lib/entities';
 import { listRestorableAttributes } from '~/lib/templates/templateChanges';
+import { MAX_ATTRIBUTE_COUNT } from '~/lib/templates/templateDefinition';
 import { getTemplateName, validateTemplateName } from '~/lib/templates/templateName';
 import {
   createTemplate,
@@ -39,9 +40,9 @@ export interface TemplateEditor extends TemplateFields {
   nameError: string | undefined;
   saveError: unknown;
   setName(name: string): void;
-  /** Opens the attribute editor, for a new attribute if `attribute` is undefined. */
-  openAttribute(attribute?: AttributeDefinition): void;
-  upsertAttribute(attribute: AttributeDefinition): void;
+  addAttribute(): void;
+  editAttribute(attribute: AttributeDefinition): void;
+  restoreAttribute(attribute: AttributeDefinition): void;
   moveAttribute(fromIndex: number, toIndex: number): void;
   deleteAttribute(attributeId: string): void;
   saveTemplate(): void;
@@ -67,7 +68,7 @@ export function useTemplateEditor(
   const navigation = useNavigation();
   const database = useDatabase();
   const { screenResults } = useStores();
-  const { runWithRetry } = useFeedback();
+  const { runWithRetry, showToast } = useFeedback();
   const [{ template, storedAttributes, otherTemplates }] = useState(data);
   const { fields, updateFields, isSubmitted, saveError, submitForm } = useForm<TemplateFields>({
     name: template ? getTemplateName(template, t) : '',
@@ -88,7 +89,14 @@ export function useTemplateEditor(
     updateFields({ attributes: removeDefinition(attributes, attributeId) });
   }
 
-  async function openAttribute(attribute?: AttributeDefinition): Promise<void> {
+  /** Runs `addDefinition` unless the template has `MAX_ATTRIBUTE_COUNT` attributes. */
+  function runIfBelowLimit(addDefinition: () => void): void {
+    if (attributes.length < MAX_ATTRIBUTE_COUNT) return addDefinition();
+    const message = t('violations.tooManyAttributes', { max: MAX_ATTRIBUTE_COUNT });
+    showToast({ message, isError: true });
+  }
+
+  async function openEditor(attribute?: AttributeDefinition): Promise<void> {
     const hasValues = attribute ? await hasAttributeValues(database, attribute.id) : false;
     // A second tap can arrive while the query runs.
     if (!navigation.isFocused()) return;
@@ -110,11 +118,12 @@ export function useTemplateEditor(
     ...fields,
     deletedAttributes,
     saveError,
-    upsertAttribute,
     deleteAttribute,
     nameError: isSubmitted && nameViolation ? describeViolation(nameViolation, t) : undefined,
     setName: (text) => updateFields({ name: text }),
-    openAttribute: (attribute) => runWithRetry(() => openAttribute(attribute)),
+    addAttribute: () => runIfBelowLimit(openEditor),
+    editAttribute: (attribute) => runWithRetry(() => openEditor(attribute)),
+    restoreAttribute: (attribute) => runIfBelowLimit(() => upsertAttribute(attribute)),
     moveAttribute: (fromIndex, toIndex) =>
       updateFields({ attributes: moveDefinition(attributes, fromIndex, toIndex) }),
     saveTemplate() {
