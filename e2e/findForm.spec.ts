@@ -10,10 +10,18 @@ import {
 } from './pages/recording';
 import { expect, test } from './support/fixtures';
 
+const ROBIN = buildFind({ ...SAMPLE_TAXA.robin, observedAt: 1 });
+const ORIOLE = buildFind({ ...SAMPLE_TAXA.oriole, observedAt: 2 });
+
 async function fillNewFind(app: PreviewApp) {
   await createExcursion(app);
   await openFindForm(app);
   await enterUnverifiedName(app, 'Sedge');
+}
+
+async function openSecondOfTwoFinds(app: PreviewApp) {
+  await openActiveExcursion(app, { finds: [ROBIN, ORIOLE] });
+  await app.getByTestId('find').first().click();
 }
 
 test('saves one find for a double tap', async ({ app }) => {
@@ -53,29 +61,58 @@ test('asks before closing a changed form', async ({ app }) => {
   await expect(app.getByTestId('species')).toContainText('Sedge');
 });
 
-test('opens an empty form after "Save and next"', async ({ app }) => {
+test('opens one empty form for a double tap on "Save and next"', async ({ app }) => {
   await fillNewFind(app);
 
-  await app.pressButton('Save and next');
-  await app.getText('Choose species').waitFor();
+  await app.getButton('Save and next').click({ clickCount: 2, delay: 150 });
+  await app.getText('Scientific, English or German name').waitFor();
   await enterUnverifiedName(app, 'Rush');
   await saveFindForm(app);
 
   await expect(app.getByTestId('find')).toHaveText([/Rush/, /Sedge/]);
 });
 
+test('takes time and position again if the next form is filled minutes later', async ({ app }) => {
+  await app.page.clock.install();
+  await openSecondOfTwoFinds(app);
+  await app.pressButton('Save and next');
+  await app.getText('Choose species').waitFor();
+  await app.page.clock.fastForward('10:00');
+  await app.setSimulation({ lat: 48.3, accuracyM: 12 });
+  const arrivalMs = await app.page.evaluate(() => Date.now());
+
+  await enterUnverifiedName(app, 'Rush');
+  await saveFindForm(app);
+
+  const { finds } = await app.readRecords();
+  expect(finds.filter(({ observedAt }) => observedAt >= arrivalMs)).toMatchObject([{ lat: 48.3 }]);
+});
+
 test('steps to the previous find', async ({ app }) => {
-  await openActiveExcursion(app, {
-    finds: [
-      buildFind({ ...SAMPLE_TAXA.robin, observedAt: 1 }),
-      buildFind({ ...SAMPLE_TAXA.oriole, observedAt: 2 }),
-    ],
-  });
-  await app.getByTestId('find').first().click();
+  await openSecondOfTwoFinds(app);
 
   await app.pressButton('Previous find');
 
   await expect(app.getByTestId('species')).toContainText('European Robin');
+});
+
+test('offers to save changes before stepping to another find', async ({ app }) => {
+  await openSecondOfTwoFinds(app);
+  await app.getTextbox('Notes').fill('Singing');
+
+  await app.pressButton('Previous find');
+  await app.pressDialogButton('Save');
+
+  await expect(app.getByTestId('species')).toContainText('European Robin');
+  expect((await app.readRecords()).finds).toMatchObject([ROBIN, { notes: 'Singing' }]);
+});
+
+test('writes nothing when an unchanged find is saved', async ({ app }) => {
+  await openSecondOfTwoFinds(app);
+
+  await saveFindForm(app);
+
+  expect((await app.readRecords()).finds).toEqual([ROBIN, ORIOLE]);
 });
 
 test('saves an edited time', async ({ app }) => {

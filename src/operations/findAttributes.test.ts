@@ -6,7 +6,11 @@ import { upsertFindDraft } from '~/db/findDrafts';
 import { getFind } from '~/db/finds';
 import { toDefinition } from '~/lib/attributes/attributeDefinition';
 import { type Attribute, BASIC_TEMPLATE_ID } from '~/lib/entities';
-import { editOwnAttribute, listFormAttributes } from '~/lib/finds/findAttributes';
+import {
+  editOwnAttribute,
+  isAttributeLocked,
+  listFormAttributes,
+} from '~/lib/finds/findAttributes';
 import { type FindDraft, toFind } from '~/lib/finds/findDraft';
 import {
   buildAttribute,
@@ -20,7 +24,7 @@ import { ExportArchive } from '../../dev/testing/ExportArchive';
 import { createTestStorage } from '../../dev/testing/testStorage';
 import { writeExportArchive } from './export/writeExportArchive';
 import { loadFindForm, saveFind } from './findForm';
-import { saveQuickFind } from './quickEntry';
+import { needsRequiredValues, saveQuickFind } from './quickEntry';
 import type { RecordStorage } from './recordStorage';
 import { updateTemplate } from './templates';
 
@@ -65,6 +69,11 @@ async function submitForm(findId: string, changes: Partial<FindDraft>) {
   return (await getFind(database, findId))?.values;
 }
 
+async function storeNewDraft(findId: string, changes: Partial<FindDraft>) {
+  const draft = { ...(await loadForm(findId)).initialDraft, ...changes, baseDraft: null };
+  await database.write((transaction) => upsertFindDraft(transaction, draft));
+}
+
 function setTemplateAttributes(attributes: Attribute[]) {
   return updateTemplate(database, BASIC_TEMPLATE_ID, { attributes });
 }
@@ -106,12 +115,44 @@ describe('template changes', () => {
   });
 
   it('refuses a type change while only a draft holds a value', async () => {
-    const draft = { ...(await loadForm('first')).initialDraft, values: herbValues };
-    await database.write((transaction) => upsertFindDraft(transaction, draft));
+    await storeNewDraft('first', { values: herbValues });
 
     await expect(setTemplateAttributes([{ ...layer, type: 'date' }])).rejects.toThrow(
       'attributeInUse',
     );
+  });
+
+  it('saves the value of an attribute that was deleted while a draft held it', async () => {
+    await storeNewDraft('first', { values: herbValues });
+    await setTemplateAttributes([]);
+
+    expect(await submitForm('first', {})).toEqual(herbValues);
+  });
+});
+
+describe('a saved absence', () => {
+  beforeEach(() => submitForm('absence', { countText: '0' }));
+
+  it('is saved again without its required values', async () => {
+    expect(await submitForm('absence', { notes: 'Checked' })).toEqual({});
+  });
+
+  it('needs its required values once its count is raised', async () => {
+    await expect(submitForm('absence', { countText: '1' })).rejects.toThrow(layer.id);
+  });
+
+  it('opens with a prefilled count', async () => {
+    expect((await loadForm('absence', 1)).initialDraft.countText).toBe('1');
+  });
+});
+
+describe('needsRequiredValues', () => {
+  it.each([
+    [true, 'an absence without a required value', { count: 0 }],
+    [false, 'an absence with its required values', { count: 0, values: herbValues }],
+    [false, 'a counted find that predates a required attribute', { count: 1 }],
+  ])('returns %s for %s', async (expected, _description, fields) => {
+    expect(await needsRequiredValues(database, buildFind(fields))).toBe(expected);
   });
 });
 
@@ -171,6 +212,21 @@ describe('locks', () => {
 
     expect(await submitForm('old', { notes: 'Checked' })).toEqual({ [layer.id]: 'tree' });
     expect(await getLockedValues(database, EXCURSION_ID)).toEqual(herbValues);
+  });
+
+  it('keep their value when a saved find with that value is corrected', async () => {
+    await submitForm('first', { values: { [layer.id]: 'tree' } });
+
+    expect(await getLockedValues(database, EXCURSION_ID)).toEqual(herbValues);
+  });
+
+  it.each([
+    ['herb', true],
+    ['tree', false],
+  ])('give a saved find with the input %s the state isLocked = %s', async (input, expected) => {
+    const draft = { ...(await loadForm('first')).initialDraft, values: { [layer.id]: input } };
+
+    expect(isAttributeLocked(draft, herbValues, layer.id)).toBe(expected);
   });
 
   it('fill a required attribute in quick entry', async () => {

@@ -52,13 +52,15 @@ export function restoreFind(
   });
 }
 
+/** Keeps the photos if the find is saved, as it is when a save commits during the confirmation. */
 export async function discardFindDraft(
   storage: RecordStorage,
   findId: string,
   photoDisposal: PhotoDisposal,
 ): Promise<void> {
   await storage.database.write(async (transaction) => {
-    if (photoDisposal === 'deletePhotos') await deleteFindPhotos(transaction, findId);
+    const isSaved = (await getFind(transaction, findId)) !== null;
+    if (photoDisposal === 'deletePhotos' && !isSaved) await deleteFindPhotos(transaction, findId);
     await deleteFindDraft(transaction, findId);
   });
   if (photoDisposal === 'deletePhotos') await storage.deleteOrphanedFiles();

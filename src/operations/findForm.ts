@@ -2,7 +2,7 @@ import { deleteAttributeLock, getLockedValues, upsertAttributeLock } from '~/db/
 import { listFindAttributes, listTemplateAttributes, replaceFindAttributes } from '~/db/attributes';
 import type { Database, SqlReader, Transaction } from '~/db/connection';
 import { getExcursion } from '~/db/excursions';
-import { deleteFindDraft, getFindDraft } from '~/db/findDrafts';
+import { deleteFindDraft, getFindDraft, type StoredFindDraft } from '~/db/findDrafts';
 import { attachDraftPhotos } from '~/db/findPhotos';
 import { type FindSequence, getFind, getFindSequence, upsertFind } from '~/db/finds';
 import { toDefinition } from '~/lib/attributes/attributeDefinition';
@@ -16,6 +16,7 @@ import {
   parseCount,
   toFindDraft,
 } from '~/lib/finds/findDraft';
+import { rebaseDraft } from '~/lib/finds/rebaseDraft';
 import { requireTemplate } from './templates';
 
 export interface FindFormData {
@@ -28,33 +29,29 @@ export interface FindFormData {
   template: Template;
   /** Deleted ones included. */
   templateAttributes: Attribute[];
+  /** The values that the excursion's next finds get. Null if those finds have another template. */
+  lockedValues: AttributeValues | null;
   /** Whether `initialDraft` was stored by a form that never closed. */
   isResumed: boolean;
   isRetrospective: boolean;
 }
 
-/** A form shows a lock as closed where its value is the one that the next finds get. */
-function getLockStates(
-  values: AttributeValues,
-  lockedValues: AttributeValues,
-): FindDraft['lockStates'] {
-  const lockedIds = Object.keys(lockedValues).filter((id) => values[id] === lockedValues[id]);
-  return Object.fromEntries(lockedIds.map((id) => [id, true]));
+async function loadSavedDraft(reader: SqlReader, find: Find): Promise<FindDraft> {
+  return toFindDraft(find, (await listFindAttributes(reader, find.id)).map(toDefinition));
 }
 
-async function loadSavedDraft(reader: SqlReader, find: Find): Promise<FindDraft> {
-  return {
-    ...toFindDraft(find),
-    ownAttributes: (await listFindAttributes(reader, find.id)).map(toDefinition),
-    lockStates: getLockStates(find.values, await getLockedValues(reader, find.excursionId)),
-  };
+function resumeDraft(
+  { baseDraft, ...draft }: StoredFindDraft,
+  savedDraft: FindDraft | null,
+): FindDraft {
+  return baseDraft && savedDraft ? rebaseDraft(draft, baseDraft, savedDraft) : draft;
 }
 
 /** As in quick entry, an absence gets no locked values. */
-async function addLockedValues(reader: SqlReader, draft: FindDraft): Promise<FindDraft> {
+function addLockedValues(draft: FindDraft, values: AttributeValues): FindDraft {
   if (parseCount(draft.countText) === 0) return draft;
-  const values = await getLockedValues(reader, draft.excursionId);
-  return { ...draft, values, lockStates: getLockStates(values, values) };
+  const lockStates = Object.fromEntries(Object.keys(values).map((id) => [id, true]));
+  return { ...draft, values, lockStates };
 }
 
 /** Loads the stored draft with `findId`, or else the saved find, or else starts a new find. */
@@ -67,20 +64,21 @@ export async function loadFindForm(
   const nowMs = Date.now();
   const excursion = await getExcursion(reader, excursionId);
   if (!excursion) throw new Error(`no excursion has id ${excursionId}`);
+  const lockedValues = await getLockedValues(reader, excursionId);
   const savedFind = await getFind(reader, findId);
   const storedDraft = await getFindDraft(reader, findId);
   const savedDraft = savedFind && (await loadSavedDraft(reader, savedFind));
-  const initialDraft =
-    storedDraft ??
-    savedDraft ??
-    (await addLockedValues(reader, createFindDraft(findId, excursion, prefill, nowMs)));
+  const draft =
+    (storedDraft ? resumeDraft(storedDraft, savedDraft) : savedDraft) ??
+    addLockedValues(createFindDraft(findId, excursion, prefill, nowMs), lockedValues);
   return {
-    initialDraft,
+    initialDraft: { ...draft, countText: String(prefill.count ?? draft.countText) },
     savedFind,
     savedDraft,
     sequence: savedFind && (await getFindSequence(reader, findId)),
-    template: await requireTemplate(reader, initialDraft.templateId),
-    templateAttributes: await listTemplateAttributes(reader, initialDraft.templateId),
+    template: await requireTemplate(reader, draft.templateId),
+    templateAttributes: await listTemplateAttributes(reader, draft.templateId),
+    lockedValues: draft.templateId === excursion.templateId ? lockedValues : null,
     isResumed: storedDraft !== null,
     isRetrospective: isRetrospectiveEntry(excursion, nowMs),
   };

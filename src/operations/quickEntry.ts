@@ -1,10 +1,20 @@
 import { getLockedValues } from '~/db/attributeLocks';
 import { listTemplateAttributes } from '~/db/attributes';
-import type { Database } from '~/db/connection';
+import type { Database, SqlReader } from '~/db/connection';
 import { getFind, setFindCount, upsertFind } from '~/db/finds';
 import { isActiveAttribute } from '~/lib/attributes/attributeDefinition';
 import { findInvalidAttributeId, NEW_FIND_CONTEXT } from '~/lib/attributes/attributeValues';
 import type { Find } from '~/lib/entities';
+
+async function hasValidValues(reader: SqlReader, { templateId, values }: Find): Promise<boolean> {
+  const attributes = await listTemplateAttributes(reader, templateId);
+  return !findInvalidAttributeId(attributes.filter(isActiveAttribute), values, NEW_FIND_CONTEXT);
+}
+
+/** Returns true if `find` is an absence that must go through the form to get a positive count. */
+export async function needsRequiredValues(reader: SqlReader, find: Find): Promise<boolean> {
+  return find.count === 0 && !(await hasValidValues(reader, find));
+}
 
 /**
  * Saves `find` with the excursion's locked values. Returns false, and saves nothing, if that
@@ -18,10 +28,7 @@ export function saveQuickFind(database: Database, find: Find): Promise<boolean> 
       return true;
     }
     const values = await getLockedValues(transaction, find.excursionId);
-    const attributes = await listTemplateAttributes(transaction, find.templateId);
-    if (findInvalidAttributeId(attributes.filter(isActiveAttribute), values, NEW_FIND_CONTEXT)) {
-      return false;
-    }
+    if (!(await hasValidValues(transaction, { ...find, values }))) return false;
     await upsertFind(transaction, { ...find, values });
     return true;
   });

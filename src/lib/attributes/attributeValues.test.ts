@@ -62,15 +62,19 @@ describe('validateInput', () => {
   });
 
   it('needs no required value for an absence', () => {
-    expect(validateInput(habitat, undefined, { savedValues: null, isAbsence: true })).toBeNull();
+    const context = { ...NEW_FIND_CONTEXT, isAbsence: true };
+
+    expect(validateInput(habitat, undefined, context)).toBeNull();
   });
 
   it('accepts an unchanged value outside a narrowed range', () => {
-    expect(validateInput(height, 75, { savedValues: { height: 75 }, isAbsence: false })).toBeNull();
+    const context = { ...NEW_FIND_CONTEXT, savedValues: { height: 75 } };
+
+    expect(validateInput(height, 75, context)).toBeNull();
   });
 
   it('applies a narrowed range to a changed value', () => {
-    const context = { savedValues: { height: 75 }, isAbsence: false };
+    const context = { ...NEW_FIND_CONTEXT, savedValues: { height: 75 } };
 
     expect(validateInput(height, '74', context)?.code).toBe('outOfRange');
   });

@@ -15,9 +15,15 @@ export interface ValueContext {
   savedValues: AttributeValues | null;
   /** An absence has nothing to describe, so it needs no required values. */
   isAbsence: boolean;
+  /** The saved find is an absence, so its required values were never asked for. */
+  wasAbsence: boolean;
 }
 
-export const NEW_FIND_CONTEXT: ValueContext = { savedValues: null, isAbsence: false };
+export const NEW_FIND_CONTEXT: ValueContext = {
+  savedValues: null,
+  isAbsence: false,
+  wasAbsence: false,
+};
 
 /** Returns undefined for blank `text`, and NaN if it is no number of `type`. */
 export function parseNumberInput(text: string, type: AttributeType): number | undefined {
@@ -35,12 +41,12 @@ function parseInput({ type }: AttributeDefinition, input: AttributeInput): Attri
 export function validateInput(
   attribute: AttributeDefinition,
   input: AttributeInput,
-  { savedValues, isAbsence }: ValueContext,
+  { savedValues, isAbsence, wasAbsence }: ValueContext,
 ): Violation | null {
   const value = parseInput(attribute, input);
-  if (savedValues && value === savedValues[attribute.id]) return null;
-  if (isAbsence && value === undefined) return null;
-  return listViolations(createValueSchema(attribute), value)[0] ?? null;
+  const isUnchanged = savedValues !== null && value === savedValues[attribute.id];
+  const isExempt = value === undefined ? isAbsence || (isUnchanged && !wasAbsence) : isUnchanged;
+  return isExempt ? null : (listViolations(createValueSchema(attribute), value)[0] ?? null);
 }
 
 /** Returns the ID of the first of `attributes` whose input is invalid. */
@@ -53,16 +59,16 @@ export function findInvalidAttributeId(
     ?.id;
 }
 
-/** Converts valid `inputs`. An input of a hidden attribute gives its value in `savedValues`. */
+/** Converts the valid `inputs` of `attributes`. Any other input gives its value in `savedValues`. */
 export function toAttributeValues(
-  visibleAttributes: readonly AttributeDefinition[],
+  attributes: readonly AttributeDefinition[],
   inputs: AttributeInputs,
   savedValues: AttributeValues | null,
 ): AttributeValues {
   const values: AttributeValues = {};
   for (const [attributeId, input] of Object.entries(inputs)) {
     if (input === undefined) continue;
-    const attribute = visibleAttributes.find(({ id }) => id === attributeId);
+    const attribute = attributes.find(({ id }) => id === attributeId);
     const value = attribute ? parseInput(attribute, input) : savedValues?.[attributeId];
     if (value !== undefined) values[attributeId] = value;
   }

@@ -6,7 +6,7 @@ import {
 } from '../attributes/attributeDefinition';
 import type { AttributeEditorResult } from '../attributes/attributeEditorResult';
 import type { AttributeInputs } from '../attributes/attributeValues';
-import type { Attribute } from '../entities';
+import type { Attribute, AttributeValues } from '../entities';
 
 /** The part of a find's draft that its attribute fields edit. */
 export interface FindAttributeState {
@@ -30,6 +30,19 @@ export function listFormAttributes(
     ...templateAttributes.filter(isActiveAttribute).filter(({ key }) => !ownKeys.has(key)),
     ...ownAttributes,
   ];
+}
+
+/**
+ * Without an entry in `lockStates`, a lock is closed only while the field holds the locked value.
+ * Correcting a saved find therefore does not change what the next finds get.
+ */
+export function isAttributeLocked(
+  { values, lockStates }: FindAttributeState,
+  lockedValues: AttributeValues,
+  attributeId: string,
+): boolean {
+  const input = values[attributeId];
+  return lockStates[attributeId] ?? (input !== undefined && input === lockedValues[attributeId]);
 }
 
 /** Returns the changes that add, replace or remove an own attribute. Removal drops its value. */

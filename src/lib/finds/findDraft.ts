@@ -1,4 +1,10 @@
-import { findInvalidAttributeId, toAttributeValues } from '../attributes/attributeValues';
+import type { AttributeDefinition } from '../attributes/attributeDefinition';
+import {
+  findInvalidAttributeId,
+  toAttributeValues,
+  validateInput,
+  type ValueContext,
+} from '../attributes/attributeValues';
 import type {
   Attribute,
   Coordinates,
@@ -37,13 +43,12 @@ export interface FindPrefill {
   identification?: Identification;
   /** Gives the find a manual position. */
   coordinates?: Coordinates;
+  /** Also replaces the count of a saved find. */
   count?: number | null;
 }
 
 export interface FindDraftErrors {
-  identification?: 'required';
-  count?: 'invalid';
-  /** The first invalid attribute. It is reported once species and count are valid. */
+  /** The first invalid attribute. Undefined if the species is missing or the count is invalid. */
   attributeId?: string;
 }
 
@@ -84,7 +89,7 @@ export function createFindDraft(
   };
 }
 
-export function toFindDraft(find: Find): FindDraft {
+export function toFindDraft(find: Find, ownAttributes: AttributeDefinition[]): FindDraft {
   const { lat, lon, accuracyM, altitudeM, altitudeDatum, positionSource } = find;
   return {
     findId: find.id,
@@ -95,7 +100,7 @@ export function toFindDraft(find: Find): FindDraft {
     observedTime: getObservedTime(find),
     countText: String(find.count ?? ''),
     values: find.values,
-    ownAttributes: [],
+    ownAttributes,
     lockStates: {},
     notes: find.notes,
   };
@@ -110,27 +115,30 @@ export function parseCount(text: string): number | null | undefined {
     : undefined;
 }
 
+export function getValueContext(savedFind: Find | null, isAbsence: boolean): ValueContext {
+  return { savedValues: savedFind?.values ?? null, isAbsence, wasAbsence: savedFind?.count === 0 };
+}
+
 /** Validates `draft` and converts it. `savedFind` is the find that it edits, if any. */
 export function toFind(
   draft: FindDraft,
   savedFind: Find | null,
   nowMs: number,
-  templateAttributes: readonly Attribute[] = [],
+  templateAttributes: readonly Attribute[],
 ): { find: Find } | { errors: FindDraftErrors } {
   const { identification } = draft;
   const count = parseCount(draft.countText);
-  if (!identification || count === undefined) {
-    return {
-      errors: {
-        identification: identification ? undefined : 'required',
-        count: count === undefined ? 'invalid' : undefined,
-      },
-    };
-  }
+  if (!identification || count === undefined) return { errors: {} };
   const attributes = listFormAttributes(templateAttributes, draft.ownAttributes);
-  const context = { savedValues: savedFind?.values ?? null, isAbsence: count === 0 };
+  const context = getValueContext(savedFind, count === 0);
   const attributeId = findInvalidAttributeId(attributes, draft.values, context);
   if (attributeId) return { errors: { attributeId } };
+  // A stored draft can hold an input for an attribute that has been deleted since.
+  const hiddenAttributes = templateAttributes.filter(
+    (attribute) =>
+      !attributes.includes(attribute) &&
+      !validateInput(attribute, draft.values[attribute.id], context),
+  );
   return {
     find: {
       id: draft.findId,
@@ -141,7 +149,11 @@ export function toFind(
       observedAt: draft.observedTime.timestampMs,
       utcOffsetMinutes: draft.observedTime.utcOffsetMinutes,
       count,
-      values: toAttributeValues(attributes, draft.values, context.savedValues),
+      values: toAttributeValues(
+        [...attributes, ...hiddenAttributes],
+        draft.values,
+        context.savedValues,
+      ),
       notes: draft.notes.trim(),
       createdAt: savedFind?.createdAt ?? nowMs,
       updatedAt: nowMs,

@@ -4,7 +4,8 @@ import { AttributeField, type AttributeFieldProps } from '~/components/attribute
 import { IconButton } from '~/components/ui/IconButton';
 
 interface TemplateAttributeFieldProps extends AttributeFieldProps {
-  isLocked: boolean;
+  /** Null if the next finds have another template, so that no value can be carried. */
+  isLocked: boolean | null;
   onLockChange: (attributeId: string, isLocked: boolean) => void;
 }
 
@@ -15,6 +16,8 @@ export const TemplateAttributeField = memo(function TemplateAttributeField({
   ...fieldProps
 }: TemplateAttributeFieldProps): ReactElement {
   const { t } = useTranslation();
+  if (isLocked === null) return <AttributeField {...fieldProps} />;
+
   const { id, label } = fieldProps.attribute;
   const lockButton = (
     <IconButton

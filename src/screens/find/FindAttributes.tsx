@@ -4,23 +4,25 @@ import { AddAttributeRow } from '~/components/attributes/AddAttributeRow';
 import type { AttributeFieldProps } from '~/components/attributes/AttributeField';
 import type { AttributeDefinition } from '~/lib/attributes/attributeDefinition';
 import type { AttributeInput } from '~/lib/attributes/attributeValues';
-import type { Attribute } from '~/lib/entities';
-import { editOwnAttribute, listFormAttributes } from '~/lib/finds/findAttributes';
+import {
+  editOwnAttribute,
+  isAttributeLocked,
+  listFormAttributes,
+} from '~/lib/finds/findAttributes';
 import { listRestorableAttributes } from '~/lib/templates/templateChanges';
+import type { FindFormData } from '~/operations/findForm';
 import { useStores } from '~/stores/context';
 import { OwnAttributeField, TemplateAttributeField } from './FindAttributeField';
 import type { FindDraftState } from './useFindDraft';
 
-interface FindAttributesProps
-  extends
-    Pick<FindDraftState, 'draft' | 'updateDraft'>,
-    Pick<AttributeFieldProps, 'context' | 'isValidated' | 'registerField'> {
-  templateAttributes: Attribute[];
-}
+type FindAttributesProps = Pick<FindFormData, 'templateAttributes' | 'lockedValues'> &
+  Pick<FindDraftState, 'draft' | 'updateDraft'> &
+  Pick<AttributeFieldProps, 'context' | 'isValidated' | 'registerField'>;
 
 /** The template's attributes, the find's own, and "+ Attribute". */
 export function FindAttributes({
   templateAttributes,
+  lockedValues,
   draft,
   updateDraft,
   ...sharedProps
@@ -65,7 +67,7 @@ export function FindAttributes({
       <TemplateAttributeField
         key={id}
         {...fieldProps}
-        isLocked={draft.lockStates[id] ?? false}
+        isLocked={lockedValues && isAttributeLocked(draft, lockedValues, id)}
         onLockChange={setLockState}
       />
     );

@@ -10,6 +10,7 @@ import { PositionField } from '~/components/position/PositionField';
 import { Button } from '~/components/ui/Button';
 import { ButtonPair } from '~/components/ui/ButtonPair';
 import { FormScreen } from '~/components/ui/FormScreen';
+import { Notice } from '~/components/ui/Notice';
 import { TextField } from '~/components/ui/TextField';
 import { parseCount } from '~/lib/finds/findDraft';
 import { getTemplateName } from '~/lib/templates/templateName';
@@ -20,18 +21,17 @@ import { CountField } from './CountField';
 import { FindAttributes } from './FindAttributes';
 import { FindStepper } from './FindStepper';
 import { SpeciesField } from './SpeciesField';
-import { useFindForm } from './useFindForm';
+import { type FindFormOptions, useFindForm } from './useFindForm';
 
-interface FindFormProps {
+interface FindFormProps extends Omit<FindFormOptions, 'onInvalid'> {
   data: FindFormData;
-  onOpenFind: (findId: string) => void;
 }
 
-export function FindForm({ data, onOpenFind }: FindFormProps): ReactElement {
+export function FindForm({ data, ...options }: FindFormProps): ReactElement {
   const { t } = useTranslation();
   const { scrollRef, contentRef, registerField, scrollToField } = useFieldScroll();
   const form = useFindForm(data, {
-    onOpenFind,
+    ...options,
     onInvalid: ({ attributeId }) =>
       attributeId ? scrollToField(attributeId) : scrollRef.current?.scrollTo({ y: 0 }),
   });
@@ -39,7 +39,12 @@ export function FindForm({ data, onOpenFind }: FindFormProps): ReactElement {
 
   const footer = (
     <ButtonPair
-      secondary={{ label: t('find.saveAndNext'), onPress: form.saveAndOpenNext }}
+      secondary={{
+        label: t('find.saveAndNext'),
+        // The second tap of a double tap reaches the next, empty form.
+        isDisabled: form.isNew && !form.hasChanges,
+        onPress: form.saveAndOpenNext,
+      }}
       primary={{
         label: t(form.saveError === null ? 'common.save' : 'common.retry'),
         onPress: form.saveAndClose,
@@ -61,6 +66,7 @@ export function FindForm({ data, onOpenFind }: FindFormProps): ReactElement {
       scrollRef={scrollRef}
     >
       <View ref={contentRef} collapsable={false}>
+        {form.isResumed && <Notice message={t('find.draftRestored')} />}
         <SpeciesField
           identification={draft.identification}
           isMissing={isValidated && !draft.identification}
@@ -74,6 +80,7 @@ export function FindForm({ data, onOpenFind }: FindFormProps): ReactElement {
         />
         <FindAttributes
           templateAttributes={data.templateAttributes}
+          lockedValues={data.lockedValues}
           draft={draft}
           updateDraft={updateDraft}
           context={form.valueContext}

@@ -12,6 +12,7 @@ import { FindForm } from './FindForm';
 interface OpenFind {
   findId: string;
   prefill: FindPrefill;
+  isFirstFind: boolean;
 }
 
 /** Shows one find after another, so that "Save and next" and stepping never grow the stack. */
@@ -21,6 +22,7 @@ export function FindFormScreen({ route }: RootScreenProps<'FindForm'>): ReactEle
   const [openFind, setOpenFind] = useState<OpenFind>(() => ({
     findId: findId ?? createId(),
     prefill,
+    isFirstFind: true,
   }));
   const query = useQuery(loadFindForm, excursionId, openFind.findId, openFind.prefill);
 
@@ -35,7 +37,10 @@ export function FindFormScreen({ route }: RootScreenProps<'FindForm'>): ReactEle
     <FindForm
       key={query.data.initialDraft.findId}
       data={query.data}
-      onOpenFind={(nextFindId) => setOpenFind({ findId: nextFindId, prefill: {} })}
+      isFirstFind={openFind.isFirstFind}
+      onOpenFind={(nextFindId) =>
+        setOpenFind({ findId: nextFindId, prefill: {}, isFirstFind: false })
+      }
     />
   );
 }

@@ -11,6 +11,8 @@ interface FindDialogs {
   confirmPosition(): Promise<boolean>;
   /** Resolves with what to do with the draft's photos, or with null to keep editing. */
   confirmDiscard(): Promise<PhotoDisposal | null>;
+  /** Resolves with what to do with a saved find's changes, or with null to keep editing. */
+  confirmStep(): Promise<'save' | 'discard' | null>;
 }
 
 export function useFindDialogs(
@@ -24,8 +26,8 @@ export function useFindDialogs(
   const confirmPosition = usePositionConfirmation(capture, t('find.noPositionMessage'));
 
   async function confirmDiscard(): Promise<PhotoDisposal | null> {
-    // A saved find's photos are already stored with it.
-    const count = isNew ? await countFindPhotos(database, findId) : 0;
+    // A saved find's photos are already stored with it. A failed read must not block closing.
+    const count = isNew ? await countFindPhotos(database, findId).catch(() => 0) : 0;
     return showDialog<PhotoDisposal>({
       title: t(isNew ? 'find.discardTitle' : 'common.discardTitle'),
       message: t('common.discardMessage'),
@@ -48,5 +50,17 @@ export function useFindDialogs(
     });
   }
 
-  return { confirmPosition, confirmDiscard };
+  function confirmStep(): Promise<'save' | 'discard' | null> {
+    return showDialog({
+      title: t('find.saveChangesTitle'),
+      message: t('common.discardMessage'),
+      cancelLabel: t('common.keepEditing'),
+      actions: [
+        { value: 'save', label: t('common.save') },
+        { value: 'discard', label: t('common.discard'), variant: 'destructive' },
+      ],
+    });
+  }
+
+  return { confirmPosition, confirmDiscard, confirmStep };
 }

@@ -48,7 +48,8 @@ function hasDraftChanges(
 /** Holds the form's state, and stores it with each change. */
 export function useFindDraft(initialData: FindFormData): FindDraftState {
   const database = useDatabase();
-  const [fields, setFields] = useState(initialData.initialDraft);
+  const { initialDraft, savedDraft, isResumed } = initialData;
+  const [fields, setFields] = useState(initialDraft);
   const [hasDraftPhotos, setHasDraftPhotos] = useState(false);
   const isClosedRef = useRef(false);
   const capture = usePositionCapture(fields.position, getMissingPositionStatus(initialData));
@@ -68,20 +69,21 @@ export function useFindDraft(initialData: FindFormData): FindDraftState {
       .write(
         (transaction) =>
           hasChanges
-            ? upsertFindDraft(transaction, draft)
+            ? upsertFindDraft(transaction, { ...draft, baseDraft: savedDraft })
             : deleteFindDraft(transaction, draft.findId),
-        { isSilent: true },
+        // The offer to resume must disappear together with a resumed draft.
+        { isSilent: hasChanges || !isResumed },
       )
       // The form still holds the draft, and saving it reports the same failure.
       .catch(() => undefined);
-  }, [database, draft, hasChanges]);
+  }, [database, draft, savedDraft, hasChanges, isResumed]);
 
   return {
     draft,
     capture,
     hasChanges,
     updateDraft,
-    prepareForCamera: () => setHasDraftPhotos(initialData.savedFind === null),
+    prepareForCamera: () => setHasDraftPhotos(savedDraft === null),
     async closeDraft(task) {
       isClosedRef.current = true;
       try {

@@ -9,22 +9,26 @@ import { useRecordStorage } from '~/hooks/useRecordStorage';
 import { useSubmit } from '~/hooks/useSubmit';
 import type { ValueContext } from '~/lib/attributes/attributeValues';
 import type { Find, Identification } from '~/lib/entities';
-import { type FindDraftErrors, parseCount, toFind } from '~/lib/finds/findDraft';
+import { type FindDraftErrors, getValueContext, parseCount, toFind } from '~/lib/finds/findDraft';
 import { getDefaultCount } from '~/lib/finds/quickFind';
 import { createId } from '~/lib/ids';
 import { getDisplayName } from '~/lib/taxa/identification';
-import { discardFindDraft } from '~/operations/findDeletion';
+import { discardFindDraft, type PhotoDisposal } from '~/operations/findDeletion';
 import { type FindFormData, saveFind } from '~/operations/findForm';
 import { useFindDialogs } from './useFindDialogs';
 import { type FindDraftState, useFindDraft } from './useFindDraft';
+import { useIdleRecapture } from './useIdleRecapture';
 
-interface FindFormCallbacks {
+export interface FindFormOptions {
+  /** False if the form follows another on the same screen. */
+  isFirstFind: boolean;
   onOpenFind: (findId: string) => void;
   onInvalid: (errors: FindDraftErrors) => void;
 }
 
 interface FindFormState extends FindDraftState {
   isNew: boolean;
+  isResumed: boolean;
   /** Errors are shown only after the first attempt to save. */
   isValidated: boolean;
   valueContext: ValueContext;
@@ -38,7 +42,7 @@ interface FindFormState extends FindDraftState {
 
 export function useFindForm(
   data: FindFormData,
-  { onOpenFind, onInvalid }: FindFormCallbacks,
+  { isFirstFind, onOpenFind, onInvalid }: FindFormOptions,
 ): FindFormState {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -49,30 +53,31 @@ export function useFindForm(
   const confirmFindDeletion = useFindDeletion();
   // `data` reloads after each write; the form compares with the state in which it opened.
   const [initialData] = useState(data);
-  const { savedFind } = initialData;
+  const { initialDraft, savedFind, isResumed, isRetrospective } = initialData;
+  const isNew = savedFind === null;
   const draftState = useFindDraft(initialData);
   const { draft, capture, hasChanges, updateDraft, closeDraft } = draftState;
-  const { confirmPosition, confirmDiscard } = useFindDialogs(
-    draft.findId,
-    savedFind === null,
-    capture,
+  const dialogs = useFindDialogs(draft.findId, isNew, capture);
+  useIdleRecapture(
+    draftState,
+    isNew && !isFirstFind && !isRetrospective ? initialDraft.observedTime : null,
   );
   const [isValidated, setIsValidated] = useState(false);
   const isSavedRef = useRef(false);
-  const allowLeave = useLeaveGuard(hasChanges, discardChanges);
+  const allowLeave = useLeaveGuard(hasChanges, confirmLeave);
   const isAbsence = parseCount(draft.countText) === 0;
-  const valueContext = useMemo(
-    () => ({ savedValues: savedFind?.values ?? null, isAbsence }),
-    [savedFind, isAbsence],
-  );
+  const valueContext = useMemo(() => getValueContext(savedFind, isAbsence), [savedFind, isAbsence]);
 
-  async function discardChanges(): Promise<boolean> {
-    const photoDisposal = await confirmDiscard();
-    if (!photoDisposal) return false;
-    await closeDraft(() =>
+  function discardDraft(photoDisposal: PhotoDisposal): Promise<void> {
+    return closeDraft(() =>
       runWithRetry(() => discardFindDraft(storage, draft.findId, photoDisposal)),
     );
-    return true;
+  }
+
+  async function confirmLeave(): Promise<boolean> {
+    const photoDisposal = await dialogs.confirmDiscard();
+    if (photoDisposal) await discardDraft(photoDisposal);
+    return photoDisposal !== null;
   }
 
   function closeForm(): void {
@@ -80,18 +85,31 @@ export function useFindForm(
     navigation.goBack();
   }
 
+  /** Resolves with null if the draft is invalid or the user cancels. */
+  async function saveDraft(): Promise<Find | null> {
+    // A new `updatedAt` would make an unchanged find win over a real edit when backups are merged.
+    if (savedFind && !hasChanges) return savedFind;
+    setIsValidated(true);
+    const result = toFind(draft, savedFind, Date.now(), data.templateAttributes);
+    if ('errors' in result) {
+      onInvalid(result.errors);
+      return null;
+    }
+    if (!(await dialogs.confirmPosition())) return null;
+    await closeDraft(() => saveFind(storage.database, result.find, draft));
+    return result.find;
+  }
+
   function submitFind(onSaved: (find: Find) => void): void {
     // The form stays on screen, and tappable, while it slides away.
     if (isSavedRef.current) return;
     void submitTask(async () => {
-      setIsValidated(true);
-      const result = toFind(draft, savedFind, Date.now(), data.templateAttributes);
-      if ('errors' in result) return onInvalid(result.errors);
-      if (!(await confirmPosition())) return;
-      await closeDraft(() => saveFind(storage.database, result.find, draft));
+      const find = await saveDraft();
+      if (!find) return;
       isSavedRef.current = true;
+      allowLeave();
       playSaveHaptic();
-      onSaved(result.find);
+      onSaved(find);
     });
   }
 
@@ -102,7 +120,8 @@ export function useFindForm(
 
   return {
     ...draftState,
-    isNew: savedFind === null,
+    isNew,
+    isResumed,
     isValidated,
     valueContext,
     saveError,
@@ -117,7 +136,12 @@ export function useFindForm(
       updateDraft({ identification, countText });
     },
     async stepToFind(findId) {
-      if (!hasChanges || (await discardChanges())) onOpenFind(findId);
+      if (!hasChanges) return onOpenFind(findId);
+      const choice = await dialogs.confirmStep();
+      if (choice === 'save') submitFind(() => onOpenFind(findId));
+      if (choice !== 'discard') return;
+      await discardDraft('keepPhotos');
+      onOpenFind(findId);
     },
   };
 }
