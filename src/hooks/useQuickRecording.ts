@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import type { Excursion, Identification } from '~/lib/entities';
+import type { Excursion, Identification, Position } from '~/lib/entities';
 import { createQuickFind, getDefaultCount } from '~/lib/finds/quickFind';
 import { getDisplayName } from '~/lib/taxa/identification';
 import { deleteFind } from '~/operations/findDeletion';
@@ -12,11 +12,15 @@ import { useRecordStorage } from './useRecordStorage';
 import { useSetting } from './useSettings';
 
 /** `count` defaults to 1 for an animal, and to uncounted for anything else. */
-type RecordFind = (identification: Identification, count?: number | null) => void;
+type RecordFind = (
+  identification: Identification,
+  count?: number | null,
+  fallbackPosition?: Position,
+) => void;
 
 /**
- * Returns the function that records a find with one tap. Without a fresh and accurate fix, or with
- * a required attribute unfilled, it opens the find form instead.
+ * Returns the function that records a find with one tap. It opens the find form instead if a
+ * required attribute is unfilled, or if there is neither an accurate fix nor a `fallbackPosition`.
  */
 export function useQuickRecording(excursion: Excursion): RecordFind {
   const { t } = useTranslation();
@@ -27,7 +31,7 @@ export function useQuickRecording(excursion: Excursion): RecordFind {
   const { runWithRetry, showUndoToast } = useFeedback();
   const accuracyWarnM = useSetting('accuracyWarnM');
 
-  return (identification, count = getDefaultCount(identification)) => {
+  return (identification, count = getDefaultCount(identification), fallbackPosition) => {
     // Built before the write, so that a retry keeps the position and time of the tap.
     const { fix } = location.getState();
     const find = createQuickFind({
@@ -36,6 +40,7 @@ export function useQuickRecording(excursion: Excursion): RecordFind {
       count,
       fix,
       accuracyWarnM,
+      fallbackPosition,
       nowMs: Date.now(),
     });
     void runWithRetry(async () => {

@@ -1,16 +1,18 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { getSite } from '~/db/sites';
 import { type ExpectedTaxon, listExpectedTaxa } from '~/db/visits';
 import { useQuery } from '~/hooks/useQuery';
 import { useQuickRecording } from '~/hooks/useQuickRecording';
 import type { Excursion } from '~/lib/entities';
 import { isActiveExcursion } from '~/lib/finds/findDraft';
 import { toRepeatedIdentification } from '~/lib/finds/quickFind';
+import { getSitePosition } from '~/lib/monitoring/siteDistance';
 import { getSpeciesKey } from '~/lib/taxa/identification';
+import { ActionRow } from '../ui/ActionRow';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { ActionRow } from '../ui/ActionRow';
 import { ExpectedSpeciesRow } from './ExpectedSpeciesRow';
 import { useFrozenRows } from './useFrozenRows';
 
@@ -23,17 +25,28 @@ interface ExpectedSpeciesProps {
   filterText: string;
 }
 
-function ExpectedSpeciesList({ excursion, filterText }: ExpectedSpeciesProps): ReactElement | null {
+function ExpectedSpeciesList({
+  excursion,
+  siteId,
+  filterText,
+}: ExpectedSpeciesProps & { siteId: string }): ReactElement | null {
   const { t } = useTranslation();
   const recordFind = useQuickRecording(excursion);
+  const site = useQuery(getSite, siteId).data ?? null;
   const taxa = useQuery(listExpectedTaxa, excursion.id, filterText).data ?? [];
   const { displayedRows, pressedRow, freezeRows } = useFrozenRows(taxa);
   const [rowLimit, setRowLimit] = useState(INITIAL_ROW_LIMIT);
   if (displayedRows.length === 0) return null;
 
-  function recordTaxon(taxon: ExpectedTaxon, count?: number): void {
+  function recordPresence(taxon: ExpectedTaxon): void {
     freezeRows(taxon);
-    recordFind(toRepeatedIdentification(taxon), count);
+    recordFind(toRepeatedIdentification(taxon));
+  }
+
+  /** An absence holds for the whole site, so the site's position can replace an inaccurate fix. */
+  function recordAbsence(taxon: ExpectedTaxon): void {
+    freezeRows(taxon);
+    recordFind(toRepeatedIdentification(taxon), 0, getSitePosition(site));
   }
 
   const isExpanded = rowLimit > 0;
@@ -58,8 +71,8 @@ function ExpectedSpeciesList({ excursion, filterText }: ExpectedSpeciesProps): R
           taxon={taxon}
           isPressed={taxon === pressedRow}
           isDisabled={pressedRow !== null}
-          onRecord={() => recordTaxon(taxon)}
-          onMarkAbsent={() => recordTaxon(taxon, 0)}
+          onRecord={() => recordPresence(taxon)}
+          onMarkAbsent={() => recordAbsence(taxon)}
         />
       ))}
       {isExpanded && nextRowCount > 0 && (
@@ -78,6 +91,7 @@ function ExpectedSpeciesList({ excursion, filterText }: ExpectedSpeciesProps): R
  * no list, since a tap would record the current time and position.
  */
 export function ExpectedSpecies(props: ExpectedSpeciesProps): ReactElement | null {
-  const isActiveVisit = props.excursion.siteId !== null && isActiveExcursion(props.excursion);
-  return isActiveVisit ? <ExpectedSpeciesList {...props} /> : null;
+  const { siteId } = props.excursion;
+  if (siteId === null || !isActiveExcursion(props.excursion)) return null;
+  return <ExpectedSpeciesList {...props} siteId={siteId} />;
 }

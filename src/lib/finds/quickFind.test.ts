@@ -1,14 +1,16 @@
 import { buildExcursion, buildFix, buildIdentification } from '../../../dev/records/builders';
-import type { LocationFix } from '../position/location';
+import type { Position } from '../entities';
+import { type LocationFix, toManualPosition } from '../position/location';
 import { createQuickFind, getDefaultCount, toRepeatedIdentification } from './quickFind';
 
-function createFind(fix: LocationFix | null, nowMs: number) {
+function createFind(fix: LocationFix | null, nowMs: number, fallbackPosition?: Position) {
   return createQuickFind({
     excursion: buildExcursion(),
     identification: buildIdentification(),
     count: null,
     fix,
     accuracyWarnM: 50,
+    fallbackPosition,
     nowMs,
   });
 }
@@ -26,6 +28,15 @@ it('creates no find from a fix older than 5 s', () => {
 
 it('creates no find from a fix above the accuracy threshold', () => {
   expect(createFind(buildFix({ accuracyM: 51, timestampMs: 0 }), 0)).toBeNull();
+});
+
+it.each([
+  { accuracyM: 50, expectedLat: 48.1 },
+  { accuracyM: 51, expectedLat: 47 },
+])('uses fallbackPosition only above the threshold: $accuracyM m', ({ accuracyM, expectedLat }) => {
+  const fix = buildFix({ lat: 48.1, accuracyM, timestampMs: 0 });
+
+  expect(createFind(fix, 0, toManualPosition({ lat: 47, lon: 11 }))?.lat).toBe(expectedLat);
 });
 
 it.each([

@@ -1,6 +1,6 @@
-import type { Excursion, Find, Identification } from '../entities';
+import type { Excursion, Find, Identification, Position } from '../entities';
 import { createId } from '../ids';
-import { getFreshFix, type LocationFix, toGpsPosition } from '../position/location';
+import { getFreshFix, type LocationFix, NO_POSITION, toGpsPosition } from '../position/location';
 import { pickIdentification } from '../taxa/identification';
 import { getDeviceTime } from '../time/localTime';
 
@@ -10,6 +10,7 @@ interface QuickFindInput {
   count: number | null;
   fix: LocationFix | null;
   accuracyWarnM: number;
+  fallbackPosition?: Position;
   nowMs: number;
 }
 
@@ -24,23 +25,29 @@ export function toRepeatedIdentification(source: Identification): Identification
   return { ...identification, enteredName: identification.scientificName, nameStatus: 'verified' };
 }
 
-/** Returns null unless `fix` is fresh and within `accuracyWarnM`. */
+/**
+ * Places the find at `fix` if that is fresh and within `accuracyWarnM`, or else at
+ * `fallbackPosition`. Returns null if neither gives coordinates.
+ */
 export function createQuickFind({
   excursion,
   identification,
   count,
   fix,
   accuracyWarnM,
+  fallbackPosition = NO_POSITION,
   nowMs,
 }: QuickFindInput): Find | null {
   const freshFix = getFreshFix(fix, nowMs);
-  if (!freshFix || freshFix.accuracyM > accuracyWarnM) return null;
+  const position =
+    freshFix && freshFix.accuracyM <= accuracyWarnM ? toGpsPosition(freshFix) : fallbackPosition;
+  if (position.positionSource === 'none') return null;
   return {
     id: createId(),
     excursionId: excursion.id,
     templateId: excursion.templateId,
     ...pickIdentification(identification),
-    ...toGpsPosition(freshFix),
+    ...position,
     observedAt: nowMs,
     utcOffsetMinutes: getDeviceTime(nowMs).utcOffsetMinutes,
     count,
