@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateTimeField } from '~/components/DateFields';
 import { RecordForm } from '~/components/RecordForm';
-import { QueryView } from '~/components/ui/QueryView';
-import { Screen } from '~/components/ui/Screen';
+import { QueryScreen } from '~/components/ui/QueryScreen';
 import { TextField } from '~/components/ui/TextField';
 import { SIGNED_NUMBER_KEYBOARD } from '~/components/ui/TextInput';
 import { useQuery } from '~/hooks/useQuery';
@@ -66,9 +65,5 @@ export function MeasurementFormScreen({ route }: RootScreenProps<'MeasurementFor
   const query = useQuery(loadMeasurementForm, seriesId, measurementId);
   const title = t(measurementId ? 'measurements.edit' : 'measurements.add');
   if (query.data) return <MeasurementForm title={title} data={query.data} />;
-  return (
-    <Screen title={title} dismissal="close">
-      <QueryView query={query} />
-    </Screen>
-  );
+  return <QueryScreen title={title} dismissal="close" query={query} />;
 }

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { RecordForm } from '~/components/RecordForm';
 import { ActionRow } from '~/components/ui/ActionRow';
 import { SiteField } from '~/components/sites/SiteField';
-import { QueryView } from '~/components/ui/QueryView';
-import { Screen } from '~/components/ui/Screen';
+import { QueryScreen } from '~/components/ui/QueryScreen';
 import { TextField } from '~/components/ui/TextField';
 import { useQuery } from '~/hooks/useQuery';
 import { useSiteCreation } from '~/hooks/useSiteCreation';
@@ -66,9 +65,5 @@ export function SeriesFormScreen({ route }: RootScreenProps<'SeriesForm'>): Reac
   const query = useQuery(loadSeriesForm, route.params);
   const title = t(route.params.seriesId ? 'series.edit' : 'series.new');
   if (query.data) return <SeriesForm title={title} data={query.data} />;
-  return (
-    <Screen title={title} dismissal="close">
-      <QueryView query={query} />
-    </Screen>
-  );
+  return <QueryScreen title={title} dismissal="close" query={query} />;
 }

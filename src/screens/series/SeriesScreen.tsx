@@ -4,7 +4,7 @@ import { FlatList } from 'react-native';
 import { Button } from '~/components/ui/Button';
 import { EmptyState } from '~/components/ui/EmptyState';
 import { IconButton } from '~/components/ui/IconButton';
-import { QueryView } from '~/components/ui/QueryView';
+import { QueryScreen } from '~/components/ui/QueryScreen';
 import { Screen } from '~/components/ui/Screen';
 import { SectionCaption } from '~/components/ui/SectionCaption';
 import { useQuery } from '~/hooks/useQuery';
@@ -54,13 +54,7 @@ export function SeriesScreen({ navigation, route }: RootScreenProps<'Series'>): 
   const { seriesId } = route.params;
   const { rowLimit, raiseRowLimit } = useRowLimit();
   const query = useQuery(loadSeriesReport, seriesId, rowLimit);
-  if (!query.data) {
-    return (
-      <Screen title={t('series.title')}>
-        <QueryView query={query} />
-      </Screen>
-    );
-  }
+  if (!query.data) return <QueryScreen title={t('series.title')} query={query} />;
 
   const { name, parameter, unit, siteName, findName } = query.data.series;
   return (

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RecordForm } from '~/components/RecordForm';
 import { PositionField } from '~/components/position/PositionField';
-import { QueryView } from '~/components/ui/QueryView';
-import { Screen } from '~/components/ui/Screen';
+import { QueryScreen } from '~/components/ui/QueryScreen';
 import { TextField } from '~/components/ui/TextField';
 import type { SqlReader } from '~/db/connection';
 import { getSite } from '~/db/sites';
@@ -48,10 +47,6 @@ export function SiteFormScreen({ route }: RootScreenProps<'SiteForm'>): ReactEle
   const { siteId } = route.params;
   const query = useQuery(loadSite, siteId);
   const title = t(siteId ? 'sites.edit' : 'sites.new');
-  if (query.status === 'ready') return <SiteForm title={title} site={query.data} />;
-  return (
-    <Screen title={title} dismissal="close">
-      <QueryView query={query} />
-    </Screen>
-  );
+  if (query.data !== undefined) return <SiteForm title={title} site={query.data} />;
+  return <QueryScreen title={title} dismissal="close" query={query} />;
 }

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useLocation, useLocationWatch } from '~/hooks/useLocation';
-import type { LocationFix } from '~/lib/position/location';
+import { isLocationBlocked, type LocationFix } from '~/lib/position/location';
 
 interface UserFix {
   /** The latest fix. It outlasts a loss of signal, so that lists keep their order. */
@@ -17,7 +17,7 @@ export function useUserFix(): UserFix {
   useLocationWatch(isFocused);
   if (isFocused && fix && fix !== latestFix) setLatestFix(fix);
 
-  if (access === 'denied' || access === 'disabled') return { fix: null, status: 'blocked' };
+  if (isLocationBlocked(access)) return { fix: null, status: 'blocked' };
   if (!latestFix) return { fix: null, status: 'locating' };
   return { fix: latestFix, status: fix ? 'live' : 'stale' };
 }
