@@ -1,4 +1,4 @@
-import { buildMeasurement, buildSeries } from '../dev/records/builders';
+import { buildMeasurement, buildSeries, buildSite, SITE_ID } from '../dev/records/builders';
 import { buildSampleRecords } from '../dev/records/sampleRecords';
 import { chooseFormats, exportToComputer } from './pages/export';
 import { addValue, fillSeriesForm, openSeries, openSite } from './pages/monitoring';
@@ -27,6 +27,20 @@ test('acceptance check 11: values 5 and 7 give two rows and two points', async (
   await expect(app.getByTestId('statistic')).toHaveText(['Min5', 'Mean6', 'Max7']);
 });
 
+test('the first visit to a site asks for its observers', async ({ app }) => {
+  await app.insertRecords({ sites: [buildSite()] });
+  await openSite(app, 'Gravel pit');
+
+  await app.pressButton('Start visit');
+  await app.getTextbox('Observers').fill('B. Lang');
+  await app.pressButton('Save');
+  await app.getTextbox('Add a species').waitFor();
+
+  expect((await app.readRecords()).excursions).toMatchObject([
+    { name: 'Gravel pit', siteId: SITE_ID, observers: 'B. Lang' },
+  ]);
+});
+
 test('a revisit continues the species list and the series of the year before', async ({ app }) => {
   await app.page.clock.setSystemTime('2027-05-09T10:00:00+02:00');
   await app.insertRecords(buildPlotRecords());
@@ -35,6 +49,7 @@ test('a revisit continues the species list and the series of the year before', a
   await app.pressButton('Start visit');
   await expect(app.getByTestId('expectedSpecies')).toHaveCount(5);
   await app.pressButton('Record Bromus erectus');
+  await app.setSimulation({ accuracyM: 80 });
   await app.pressButton('Not found: Linum perenne');
   await expect(app.getByTestId('expectedSpecies')).toHaveText([/Adonis/, /Carex/, /Pulsatilla/]);
   await app.openTab('Series');
@@ -50,7 +65,7 @@ test('a revisit continues the species list and the series of the year before', a
   await expect(app.getByTestId('visit').first()).toContainText('May 20271 species · A. Müller');
   await expect(app.getText('So far on this visit: 0 new, 4 missing')).toBeVisible();
   const flaxCells = app.getByTestId('speciesHistory').filter({ hasText: 'Linum' }).getByRole('img');
-  await expect(flaxCells.nth(1)).toHaveAccessibleName('10 May 2026 · new');
+  await expect(flaxCells.nth(1)).toHaveAccessibleName('10 May 2026 · new · +');
   await expect(flaxCells.nth(2)).toHaveAccessibleName('9 May 2027 · not found');
 });
 
@@ -83,6 +98,21 @@ test('a double tap on an earlier species records one find', async ({ app }) => {
 
   await expect(app.getButton('Record Bromus erectus')).toBeEnabled();
   await expect(app.getByTestId('find')).toHaveText([/Adonis vernalis/]);
+});
+
+test("a double tap on a new site's Save stays on that site", async ({ app }) => {
+  await app.openTab('Sites');
+  await app.pressButton('New site');
+  await app.getTextbox('Name').fill('Spring fen');
+  await expect(app.getByTestId('position')).toContainText('Fixed');
+
+  await app.getButton('Save').dblclick({ delay: 100 });
+
+  await expect(app.getButton('Start visit')).toBeVisible();
+  expect(await app.readRecords()).toMatchObject({
+    sites: [{ name: 'Spring fen' }],
+    excursions: [],
+  });
 });
 
 test('a tap on a chart point shows its value', async ({ app }) => {

@@ -113,6 +113,8 @@ test('sites', async ({ app }) => {
   await captureScreen(app, 'sites');
   await openSite(app, 'Garchinger Heide');
   await captureScreen(app, 'site');
+  await app.getByTestId('speciesHistory').last().scrollIntoViewIfNeeded();
+  await captureScreen(app, 'site-cover');
   await app.pressButton('Edit site');
   await captureDialog(app, 'site-delete', app.getButton('Delete site'));
   await app.setSimulation({ hasLocationSignal: false });

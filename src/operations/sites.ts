@@ -4,10 +4,12 @@ import { getSite } from '~/db/sites';
 import { deleteEntity, upsertEntities } from '~/db/table';
 import { SITES } from '~/db/tables';
 import { listTemplates } from '~/db/templates';
+import { listVisitAttributes } from '~/db/visitValues';
 import { listSpeciesHistories, listVisits, type Visit } from '~/db/visits';
-import { BASIC_TEMPLATE_ID, type Site } from '~/lib/entities';
+import { type Attribute, BASIC_TEMPLATE_ID, type Site } from '~/lib/entities';
 import { isActiveExcursion } from '~/lib/finds/findDraft';
 import { createId } from '~/lib/ids';
+import { filterComparableAttributes } from '~/lib/monitoring/comparableAttributes';
 import type { SpeciesHistory } from '~/lib/monitoring/speciesHistory';
 import type { Settings } from '~/lib/settings';
 import { getToday } from '~/lib/time/localTime';
@@ -24,6 +26,7 @@ export interface SiteReport {
   surveys: Visit[];
   /** Their visit indexes refer to `surveys`. */
   histories: SpeciesHistory[];
+  comparableAttributes: Attribute[];
 }
 
 export async function loadSiteReport(
@@ -37,7 +40,10 @@ export async function loadSiteReport(
   const surveys = visits.filter(({ findCount }) => findCount > 0).reverse();
   const surveyIds = surveys.map(({ id }) => id);
   const histories = await listSpeciesHistories(reader, surveyIds);
-  return { site, series, visits, surveys, histories };
+  const comparableAttributes = filterComparableAttributes(
+    await listVisitAttributes(reader, siteId),
+  );
+  return { site, series, visits, surveys, histories, comparableAttributes };
 }
 
 /** Updates `savedSite`, or creates a site if that is null. Returns the site's ID. */
@@ -68,7 +74,7 @@ export function deleteSite(database: Database, id: string): Promise<void> {
 
 /**
  * Returns the ID of the site's active visit. If there is none, it creates one with the template
- * and observers of the last visit. `defaults` apply to a first visit and to a deleted template.
+ * and observers of the last visit. `defaults` replace a missing last visit or a deleted template.
  */
 export async function startVisit(
   database: Database,

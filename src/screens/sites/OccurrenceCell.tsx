@@ -25,36 +25,39 @@ export const OCCURRENCE_MARKS = {
 interface OccurrenceCellProps {
   history: SpeciesHistory;
   column: VisitColumn;
+  /** Replaces the count, unless it is null. */
+  valueText: string | null;
 }
 
-export function OccurrenceCell({ history, column }: OccurrenceCellProps): ReactElement {
+export function OccurrenceCell({ history, column, valueText }: OccurrenceCellProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { visit, visitIndex, width } = column;
   const status = getOccurrenceStatus(history, visitIndex);
   const mark = status === 'unknown' ? null : OCCURRENCE_MARKS[status];
   const count = history.counts[visitIndex] ?? 0;
+  const cellText = valueText ?? (count > 0 ? formatCount(count, language) : '');
   const label = joinDetails([
     formatDate(visit.date, language),
     t(`speciesTable.status.${status}`),
-    count > 0 && t('counts.individuals', { count }),
+    valueText ?? (count > 0 && t('counts.individuals', { count })),
   ]);
   return (
     <View accessible role="img" aria-label={label} className="px-0.5" style={{ width }}>
       {mark && (
         <View
-          className={`min-h-8 flex-row flex-wrap content-center items-center justify-center gap-x-0.5 rounded-md ${TINT_CLASSES[mark.tone]}`}
+          className={`min-h-8 flex-row flex-wrap content-center items-center justify-center gap-x-1 rounded-md ${TINT_CLASSES[mark.tone]}`}
         >
-          <Icon name={mark.icon} size={count > 0 ? 14 : 18} color={mark.tone} />
-          {count > 0 && (
+          <Icon name={mark.icon} size={cellText ? 14 : 18} color={mark.tone} />
+          {cellText !== '' && (
             <Text
-              variant="metadata"
+              variant="label"
               weight="semibold"
               color={mark.tone}
               maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
               className="max-w-full text-center"
             >
-              {formatCount(count, language)}
+              {cellText}
             </Text>
           )}
         </View>

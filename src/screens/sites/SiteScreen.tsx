@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '~/components/ui/IconButton';
-import { QueryView } from '~/components/ui/QueryView';
+import { QueryScreen } from '~/components/ui/QueryScreen';
 import { Screen } from '~/components/ui/Screen';
 import { useQuery } from '~/hooks/useQuery';
 import { countFoundSpecies } from '~/lib/monitoring/speciesHistory';
@@ -16,15 +16,9 @@ export function SiteScreen({ navigation, route }: RootScreenProps<'Site'>): Reac
   const { t } = useTranslation();
   const { siteId } = route.params;
   const query = useQuery(loadSiteReport, siteId);
-  if (!query.data) {
-    return (
-      <Screen title={t('sites.site')}>
-        <QueryView query={query} />
-      </Screen>
-    );
-  }
+  if (!query.data) return <QueryScreen title={t('sites.site')} query={query} />;
 
-  const { site, visits, surveys, histories } = query.data;
+  const { site, visits, histories } = query.data;
   const subtitle = joinDetails([
     t('visits.count', { count: visits.length }),
     t('counts.species', { count: countFoundSpecies(histories) }),
@@ -48,13 +42,9 @@ export function SiteScreen({ navigation, route }: RootScreenProps<'Site'>): Reac
       title={site.name}
       subtitle={subtitle}
       actions={actions}
-      footer={<StartVisitButton site={site} />}
+      footer={<StartVisitButton site={site} isFirstVisit={visits.length === 0} />}
     >
-      <SpeciesTable
-        header={<SiteOverview report={query.data} />}
-        surveys={surveys}
-        histories={histories}
-      />
+      <SpeciesTable header={<SiteOverview report={query.data} />} report={query.data} />
     </Screen>
   );
 }

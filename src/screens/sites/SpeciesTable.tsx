@@ -1,20 +1,22 @@
 import type { ReactElement } from 'react';
 import { SectionList, View } from 'react-native';
 import { CompactSpeciesName } from '~/components/sites/CompactSpeciesName';
-import type { Visit } from '~/db/visits';
 import type { SpeciesHistory } from '~/lib/monitoring/speciesHistory';
 import { getSpeciesKey } from '~/lib/taxa/identification';
+import type { SiteReport } from '~/operations/sites';
 import { OccurrenceCell } from './OccurrenceCell';
 import { SpeciesTableHeader } from './SpeciesTableHeader';
 import { SpeciesTableSummary } from './SpeciesTableSummary';
+import { useValueComparison, type ValueComparison } from './useValueComparison';
 import { useVisitColumns, type VisitColumn } from './useVisitColumns';
 
 interface SpeciesRowProps {
   history: SpeciesHistory;
   columns: VisitColumn[];
+  comparison: ValueComparison;
 }
 
-function SpeciesRow({ history, columns }: SpeciesRowProps): ReactElement {
+function SpeciesRow({ history, columns, comparison }: SpeciesRowProps): ReactElement {
   return (
     <View
       testID="speciesHistory"
@@ -22,7 +24,12 @@ function SpeciesRow({ history, columns }: SpeciesRowProps): ReactElement {
     >
       <CompactSpeciesName identification={history} />
       {columns.map((column) => (
-        <OccurrenceCell key={column.visit.id} history={history} column={column} />
+        <OccurrenceCell
+          key={column.visit.id}
+          history={history}
+          column={column}
+          valueText={comparison.formatValues(history, column)}
+        />
       ))}
     </View>
   );
@@ -31,14 +38,14 @@ function SpeciesRow({ history, columns }: SpeciesRowProps): ReactElement {
 interface SpeciesTableProps {
   /** Scrolls with the table, above it. */
   header: ReactElement;
-  /** Oldest first. */
-  surveys: Visit[];
-  histories: SpeciesHistory[];
+  report: SiteReport;
 }
 
 /** The species-by-visit table. Its rows are virtualized and its columns paged. */
-export function SpeciesTable({ header, surveys, histories }: SpeciesTableProps): ReactElement {
+export function SpeciesTable({ header, report }: SpeciesTableProps): ReactElement {
+  const { surveys, histories, comparableAttributes } = report;
   const visitColumns = useVisitColumns(surveys);
+  const comparison = useValueComparison(comparableAttributes, visitColumns.columns);
   return (
     <SectionList
       sections={histories.length > 0 ? [{ data: histories }] : []}
@@ -48,11 +55,13 @@ export function SpeciesTable({ header, surveys, histories }: SpeciesTableProps):
       ListHeaderComponent={
         <>
           {header}
-          <SpeciesTableSummary surveys={surveys} histories={histories} />
+          <SpeciesTableSummary surveys={surveys} histories={histories} comparison={comparison} />
         </>
       }
       renderSectionHeader={() => <SpeciesTableHeader {...visitColumns} />}
-      renderItem={({ item }) => <SpeciesRow history={item} columns={visitColumns.columns} />}
+      renderItem={({ item }) => (
+        <SpeciesRow history={item} columns={visitColumns.columns} comparison={comparison} />
+      )}
     />
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '~/components/ui/Badge';
+import { Chip } from '~/components/ui/Chip';
 import { SectionCaption } from '~/components/ui/SectionCaption';
 import { Text } from '~/components/ui/Text';
 import { useLanguage } from '~/hooks/useLanguage';
@@ -10,14 +11,42 @@ import { getSpeciesTurnover } from '~/lib/monitoring/speciesHistory';
 import { formatDate } from '~/lib/time/formatTime';
 import type { SiteReport } from '~/operations/sites';
 import { OCCURRENCE_MARKS } from './OccurrenceCell';
+import type { ValueComparison } from './useValueComparison';
 
 const LEGEND_STATUSES = ['present', 'new', 'absent', 'unrecorded'] as const;
 
-/** The caption of the species table, the changes of the latest survey, and the legend. */
+function ValueSelector({ options, selectedKey, selectKey }: ValueComparison): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View
+      role="radiogroup"
+      aria-label={t('speciesTable.value')}
+      className="flex-row flex-wrap gap-x-2"
+    >
+      {options.map(({ value, label }) => (
+        <Chip
+          key={value ?? ''}
+          role="radio"
+          label={label}
+          isSelected={value === selectedKey}
+          numberOfLines={2}
+          onPress={() => selectKey(value)}
+        />
+      ))}
+    </View>
+  );
+}
+
+interface SpeciesTableSummaryProps extends Pick<SiteReport, 'surveys' | 'histories'> {
+  comparison: ValueComparison;
+}
+
+/** Precedes the species table: the changes of the latest survey, the legend and the selector. */
 export function SpeciesTableSummary({
   surveys,
   histories,
-}: Pick<SiteReport, 'surveys' | 'histories'>): ReactElement | null {
+  comparison,
+}: SpeciesTableSummaryProps): ReactElement | null {
   const { t } = useTranslation();
   const language = useLanguage();
   const latestIndex = surveys.length - 1;
@@ -46,6 +75,7 @@ export function SpeciesTableSummary({
             />
           ))}
         </View>
+        {comparison.options.length > 1 && <ValueSelector {...comparison} />}
       </View>
     </>
   );

@@ -11,8 +11,14 @@ import { useSubmit } from '~/hooks/useSubmit';
 import type { Site } from '~/lib/entities';
 import { startVisit } from '~/operations/sites';
 
+interface StartVisitButtonProps {
+  site: Site;
+  /** A first visit opens the excursion form, since later ones inherit its template and observers. */
+  isFirstVisit: boolean;
+}
+
 /** Starts a visit to `site`, or returns to its active one. */
-export function StartVisitButton({ site }: { site: Site }): ReactElement {
+export function StartVisitButton({ site, isFirstVisit }: StartVisitButtonProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const database = useDatabase();
@@ -34,6 +40,7 @@ export function StartVisitButton({ site }: { site: Site }): ReactElement {
 
   async function openVisit(): Promise<void> {
     if (!(await confirmSwitch())) return;
+    if (isFirstVisit) return navigation.navigate('ExcursionForm', { siteId: site.id });
     const excursionId = await startVisit(database, site, { defaultTemplateId, defaultObservers });
     navigation.navigate('Excursion', { excursionId });
   }
