@@ -1,5 +1,11 @@
-import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
-import { type ReactElement, useMemo } from 'react';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type NavigationState,
+  type Theme,
+} from '@react-navigation/native';
+import { type ReactElement, useMemo, useRef } from 'react';
 import { DialogHost } from '~/components/DialogHost';
 import { ToastHost } from '~/components/ToastHost';
 import { useDoubleTapGuard } from '~/components/ui/DoubleTapGuard';
@@ -7,6 +13,7 @@ import { OverlayHost } from '~/components/ui/Overlay';
 import { useTheme } from '~/components/ui/theme';
 import { ImportJobToast } from '~/screens/databases/ImportJobToast';
 import { RecordingSessionProvider } from '~/screens/startup/RecordingSessionProvider';
+import { useStores } from '~/stores/context';
 import { backupRoutes } from './routes/backupRoutes';
 import { databaseRoutes } from './routes/databaseRoutes';
 import { exportRoutes } from './routes/exportRoutes';
@@ -26,13 +33,27 @@ function useNavigationTheme(): Theme {
   }, [scheme, colors]);
 }
 
-export function RootNavigator(): ReactElement {
+function useStateChangeHandler(): (state: NavigationState | undefined) => void {
+  const stores = useStores();
   const blockSecondTap = useDoubleTapGuard();
+  const stackIndexRef = useRef(0);
+  return (state) => {
+    blockSecondTap();
+    const stackIndex = state?.index ?? 0;
+    const { toast, dismissToast } = stores.toast.getState();
+    // An Undo of the previous screen would cover the header of the pushed one.
+    if (stackIndex > stackIndexRef.current && toast && !toast.isError) dismissToast();
+    stackIndexRef.current = stackIndex;
+  };
+}
+
+export function RootNavigator(): ReactElement {
+  const handleStateChange = useStateChangeHandler();
   return (
     <NavigationContainer
       theme={useNavigationTheme()}
       documentTitle={{ enabled: false }}
-      onStateChange={blockSecondTap}
+      onStateChange={handleStateChange}
     >
       <OverlayHost>
         <RecordingSessionProvider>
