@@ -34,6 +34,7 @@ export function ExcursionCard({ excursion }: { excursion: ExcursionSummary }): R
   const isActive = isActiveExcursion(excursion);
   const subtitle = joinDetails([
     getTemplateName({ id: templateId, name: templateName }, t),
+    !isActive && excursion.observers,
     isActive &&
       startedAt !== null &&
       t('recording.since', { time: formatTime(getDeviceTime(startedAt)) }),
