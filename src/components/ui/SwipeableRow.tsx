@@ -78,7 +78,7 @@ export function SwipeableRow({
       renderRightActions={() => (
         <View aria-hidden={!isOpen} className="flex-row">
           {actions.map((action) => (
-            <ActionButton key={action.label} {...action} onPress={() => runAction(action)} />
+            <ActionButton key={action.icon} {...action} onPress={() => runAction(action)} />
           ))}
         </View>
       )}
