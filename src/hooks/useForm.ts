@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { isJsonEqual } from '~/lib/json';
 import { playSaveHaptic } from './useFeedback';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useSubmit } from './useSubmit';
@@ -36,9 +37,7 @@ export function useForm<Fields extends object>(
   const [isSubmitted, setIsSubmitted] = useState(false);
   const isSavedRef = useRef(false);
   const { submitTask, error: saveError } = useSubmit();
-  const allowLeave = useLeaveGuard(
-    hasExternalChanges || JSON.stringify(fields) !== JSON.stringify(originalFields),
-  );
+  const allowLeave = useLeaveGuard(hasExternalChanges || !isJsonEqual(fields, originalFields));
 
   return {
     fields,

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Image } from 'expo-image';
 import type { TFunction } from 'i18next';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IdentificationNames } from '~/components/taxa/IdentificationNames';
@@ -17,6 +17,7 @@ import { useDatabase } from '~/hooks/useRecordStorage';
 import { formatAttributeValue } from '~/lib/attributes/formatAttributeValue';
 import type { Attribute, Position } from '~/lib/entities';
 import { getObservedTime } from '~/lib/finds/findDraft';
+import { isJsonEqual } from '~/lib/json';
 import { formatAccuracy } from '~/lib/position/formatCoordinates';
 import { getDisplayName } from '~/lib/taxa/identification';
 import { joinDetails } from '~/lib/text';
@@ -93,7 +94,8 @@ interface FindRowProps {
   attributes: Attribute[];
 }
 
-export function FindRow({ find, attributes }: FindRowProps): ReactElement {
+/** Memoized by content, because each write reloads every find of the list as a new object. */
+export const FindRow = memo(function FindRow({ find, attributes }: FindRowProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useNavigation();
@@ -137,4 +139,4 @@ export function FindRow({ find, attributes }: FindRowProps): ReactElement {
       </SwipeableRow>
     </View>
   );
-}
+}, isJsonEqual);
