@@ -6,7 +6,9 @@ import { expect, test } from './support/fixtures';
 test.describe('on the first start', () => {
   test.use({ isFirstStart: true });
 
-  test('a fresh install has no excursions and 15 databases', async ({ app }) => {
+  test('acceptance check 1: a fresh install has no excursions and 15 databases', async ({
+    app,
+  }) => {
     await expect(app.getText('No excursions yet')).toBeVisible();
 
     await app.openMenuEntry('Databases');
@@ -16,7 +18,7 @@ test.describe('on the first start', () => {
   });
 });
 
-test('a new find gets its position automatically', async ({ app }) => {
+test('acceptance check 2: a new find gets its position automatically', async ({ app }) => {
   await createExcursion(app);
 
   await openFindForm(app);
@@ -25,7 +27,7 @@ test('a new find gets its position automatically', async ({ app }) => {
   await expect(app.getByTestId('position')).toContainText('48.24731° N, 11.67102° E');
 });
 
-test('a find is saved without a position only after a confirmation', async ({ app }) => {
+test('acceptance check 3: a find without a position needs a confirmation', async ({ app }) => {
   await app.setSimulation({ locationAccess: 'denied' });
   await createExcursion(app);
   await openFindForm(app);
@@ -38,7 +40,7 @@ test('a find is saved without a position only after a confirmation', async ({ ap
   expect((await app.readRecords()).finds).toMatchObject([{ positionSource: 'none', lat: null }]);
 });
 
-test('choosing a synonym stores the accepted name and the entered one', async ({ app }) => {
+test('acceptance check 4: a synonym stores the accepted and the entered name', async ({ app }) => {
   await createExcursion(app);
   await openFindForm(app);
 
@@ -73,7 +75,9 @@ test('a find survives a restart and is exported', async ({ app }) => {
   ]);
 });
 
-test('a find without a position is in Darwin Core but not in GPX', async ({ app }) => {
+test('acceptance check 8: a find without a position is in Darwin Core but not in GPX', async ({
+  app,
+}) => {
   await app.insertRecords({
     excursions: [buildExcursion()],
     finds: [buildFind(), buildFind(), buildFind({ lat: null, lon: null })],

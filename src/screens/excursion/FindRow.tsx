@@ -22,7 +22,7 @@ import { formatAccuracy } from '~/lib/position/formatCoordinates';
 import { getDisplayName } from '~/lib/taxa/identification';
 import { joinDetails } from '~/lib/text';
 import { formatTime } from '~/lib/time/formatTime';
-import { incrementFindCount } from '~/operations/quickEntry';
+import { incrementFindCount, needsRequiredValues } from '~/operations/quickEntry';
 import { useServices } from '~/services/context';
 
 function describePosition({ positionSource, accuracyM }: Position, t: TFunction): string | null {
@@ -57,11 +57,16 @@ function FindTile({ find }: { find: FindSummary }): ReactElement {
 
 function CountControl({ find }: { find: FindSummary }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const database = useDatabase();
   const { runWithRetry, showUndoToast } = useFeedback();
   const name = getDisplayName(find, useLanguage());
 
   async function incrementCount(): Promise<void> {
+    if (await needsRequiredValues(database, find)) {
+      navigation.navigate('FindForm', { excursionId: find.excursionId, findId: find.id, count: 1 });
+      return;
+    }
     const { previousCount, count } = await incrementFindCount(database, find.id);
     playSaveHaptic();
     showUndoToast(t('quickEntry.countRaised', { name, count }), () =>
