@@ -8,6 +8,8 @@ const ROW_CLASSES =
 
 export interface ListRowProps extends AccessibilityProps {
   title: string;
+  /** Right of the title, or below it if both do not fit on one line. */
+  valueText?: string;
   description?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -18,6 +20,7 @@ export interface ListRowProps extends AccessibilityProps {
 
 export function ListRow({
   title,
+  valueText,
   description,
   leading,
   trailing,
@@ -29,7 +32,18 @@ export function ListRow({
     <>
       {leading}
       <View className="flex-1">
-        <Text weight="semibold">{title}</Text>
+        {valueText ? (
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+            <Text weight="semibold" className="max-w-full">
+              {title}
+            </Text>
+            <Text variant="label" color="secondary" numberOfLines={2} className="max-w-full">
+              {valueText}
+            </Text>
+          </View>
+        ) : (
+          <Text weight="semibold">{title}</Text>
+        )}
         {description ? (
           <Text variant="metadata" color="secondary">
             {description}

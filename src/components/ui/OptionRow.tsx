@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { ListRow } from './ListRow';
 import { type Option, OptionSheet } from './OptionSheet';
-import { Text } from './Text';
 
 interface OptionRowProps<Value> {
   title: string;
@@ -20,17 +19,12 @@ export function OptionRow<Value extends string | number | null>({
   onChange,
 }: OptionRowProps<Value>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const valueText = (
-    <Text variant="label" color="secondary" numberOfLines={2} className="max-w-[45%] text-right">
-      {options.find((option) => option.value === value)?.label}
-    </Text>
-  );
   return (
     <>
       <ListRow
         title={title}
         description={description}
-        trailing={valueText}
+        valueText={options.find((option) => option.value === value)?.label}
         hasChevron
         onPress={() => setIsOpen(true)}
       />

@@ -10,7 +10,7 @@ import { type ColorRole, useTheme } from './theme';
 /** Limits text growth in bars that share the screen with its scrolling content. */
 export const BAR_MAX_FONT_SCALE = 1.3;
 
-/** Limits the growth of all text inside it, for controls that float over a map or a picture. */
+/** Limits the growth of all text inside it, for bars, notices and controls that do not scroll. */
 export const MaxFontScaleContext = createContext<number | undefined>(undefined);
 
 const VARIANTS = {

@@ -12,11 +12,12 @@ export function ExcursionHeader({ excursion }: { excursion: ExcursionSummary }):
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useNavigation();
-  const subtitle = joinDetails([
-    formatDate(excursion.date, language),
+  // No-break spaces keep each number with its noun where the subtitle wraps.
+  const counts = [
     t('counts.finds', { count: excursion.findCount }),
     t('counts.species', { count: excursion.speciesCount }),
-  ]);
+  ].map((text) => text.replace(' ', '\u00a0'));
+  const subtitle = joinDetails([formatDate(excursion.date, language), ...counts]);
   const actions = (
     <>
       <IconButton

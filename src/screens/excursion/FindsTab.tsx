@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { LowStorageNotice } from '~/components/LowStorageNotice';
 import { AboveKeyboard } from '~/components/ui/AboveKeyboard';
+import { BAR_MAX_FONT_SCALE, MaxFontScaleContext } from '~/components/ui/Text';
 import { isActiveExcursion } from '~/lib/finds/findDraft';
 import type { ExcursionTabProps } from '~/navigation/types';
 import { FindList } from './FindList';
@@ -20,14 +21,16 @@ export function FindsTab({ excursion }: ExcursionTabProps): ReactElement {
 
   const lists = (
     <>
-      <FindsToolbar
-        excursion={excursion}
-        view={view}
-        filterText={filterText}
-        onViewChange={setView}
-        onFilterChange={setFilterText}
-      />
-      <LowStorageNotice />
+      <MaxFontScaleContext value={BAR_MAX_FONT_SCALE}>
+        <FindsToolbar
+          excursion={excursion}
+          view={view}
+          filterText={filterText}
+          onViewChange={setView}
+          onFilterChange={setFilterText}
+        />
+        <LowStorageNotice />
+      </MaxFontScaleContext>
       {view === 'finds' ? (
         <FindList excursion={excursion} filterText={filterText ?? ''} />
       ) : (

@@ -11,6 +11,7 @@ import { IconButton } from '~/components/ui/IconButton';
 import { QueryView } from '~/components/ui/QueryView';
 import { SearchField } from '~/components/ui/SearchField';
 import { SectionCaption } from '~/components/ui/SectionCaption';
+import { BAR_MAX_FONT_SCALE, MaxFontScaleContext } from '~/components/ui/Text';
 import { TAB_LIST_PROPS } from '~/components/ui/listProps';
 import { type ExcursionSummary, listExcursionSummaries } from '~/db/excursions';
 import { useLanguage } from '~/hooks/useLanguage';
@@ -110,9 +111,11 @@ export function ExcursionsScreen(): ReactElement {
           />
         </View>
       )}
-      <DraftNotice />
-      <LowStorageNotice />
-      <ReferenceInstallNotice />
+      <MaxFontScaleContext value={BAR_MAX_FONT_SCALE}>
+        <DraftNotice />
+        <LowStorageNotice />
+        <ReferenceInstallNotice />
+      </MaxFontScaleContext>
       <QueryView query={query}>
         {(excursions) => (
           <ExcursionList
