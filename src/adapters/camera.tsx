@@ -15,6 +15,8 @@ function Viewfinder({ ref, flashMode, zoom, onReady, onError }: ViewfinderProps)
     async captureImage() {
       const picture = await cameraRef.current?.takePictureAsync(PICTURE_OPTIONS);
       if (!picture) throw new Error('captureImage requires a mounted CameraView');
+      // iOS discards the error of a failed write, as on a full disk, and resolves without `uri`.
+      if (!picture.uri) throw new Error('ENOSPC: takePictureAsync wrote no file');
       return picture.uri;
     },
   }));
