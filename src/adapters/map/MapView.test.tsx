@@ -1,6 +1,7 @@
 import '@rnmapbox/maps/setup-jest';
 import { MapView as MapboxView, ShapeSource } from '@rnmapbox/maps';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import type { PropsWithChildren } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { NativeModules, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -19,8 +20,18 @@ Object.assign(NativeModules.RNMBXModule.EventTypes, {
   MapLoadingError: 'maploadingerror',
 });
 
+jest.useFakeTimers();
+
 const CAMERA = { lat: 51.48, lon: 0, zoom: 16 };
 const SIZE = { width: 390, height: 600 };
+
+function Providers({ children }: PropsWithChildren) {
+  return (
+    <I18nextProvider i18n={i18n}>
+      <GestureHandlerRootView>{children}</GestureHandlerRootView>
+    </I18nextProvider>
+  );
+}
 
 /** Renders the adapter on Mapbox's JavaScript components, with the library's own native mocks. */
 async function renderMapView() {
@@ -35,12 +46,7 @@ async function renderMapView() {
     onLongPress: jest.fn(),
     onTilesUnavailableChange: jest.fn(),
   } satisfies MapViewProps;
-  render(
-    <I18nextProvider i18n={i18n}>
-      <MapView {...props} />
-    </I18nextProvider>,
-    { wrapper: GestureHandlerRootView },
-  );
+  render(<MapView {...props} />, { wrapper: Providers });
   await act(async () => undefined);
   await act(async () =>
     fireEvent(screen.UNSAFE_getByType(MapboxView).findByType(View), 'layout', {
@@ -79,6 +85,35 @@ it('ignores the camera of Mapbox until the style has loaded', async () => {
   await emitMapboxEvent('onCameraChanged', { properties: { center: [0, 0], zoom: 0 } });
 
   expect(cameraStore.getState().camera.zoom).toBe(16);
+});
+
+it('reports the camera of an idle map without a preceding camera event', async () => {
+  const { cameraStore } = await renderMapView();
+  await emitMapboxEvent('onDidFinishLoadingStyle');
+
+  await emitMapboxEvent('onMapIdle', { properties: { center: [11.5, 48.25], zoom: 12 } });
+
+  expect(cameraStore.getState().camera).toEqual({ lat: 48.25, lon: 11.5, zoom: 12 });
+});
+
+it('reaches the target camera if the style loads during its animation', async () => {
+  const { cameraStore } = await renderMapView();
+  cameraStore.setState({ targetCamera: { lat: 48.25, lon: 11.5, zoom: 12 } });
+
+  await emitMapboxEvent('onDidFinishLoadingStyle');
+
+  expect(cameraStore.getState().camera).toEqual({ lat: 48.25, lon: 11.5, zoom: 12 });
+});
+
+it.each([
+  [true, 'mapbox://styles/mapbox/satellite-streets-v12'],
+  [false, 'mapbox://styles/mapbox/outdoors-v12'],
+])('applies a new style only if isFocused (%s)', async (isFocused, expectedUrl) => {
+  const props = await renderMapView();
+
+  await screen.rerenderAsync(<MapView {...props} mapStyle="satellite" isFocused={isFocused} />);
+
+  expect(screen.UNSAFE_getByType(MapboxView).props.styleURL).toBe(expectedUrl);
 });
 
 it('reports a long press with named coordinates', async () => {

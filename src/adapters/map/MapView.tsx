@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { GreyMap } from '~/components/map/GreyMap';
 import type { MapViewProps } from '~/services/mapView';
 import { MapboxMap } from './MapboxMap';
@@ -24,5 +24,8 @@ function SingleStyleMapView(props: MapViewProps): ReactElement {
 
 /** Mapbox's load events do not name their style, so each style gets its own map and load state. */
 export function MapView(props: MapViewProps): ReactElement {
-  return <SingleStyleMapView key={props.mapStyle} {...props} />;
+  // A covered map keeps its style, so that a changed setting does not reload every map at once.
+  const [mapStyle, setMapStyle] = useState(props.mapStyle);
+  if (props.isFocused && props.mapStyle !== mapStyle) setMapStyle(props.mapStyle);
+  return <SingleStyleMapView key={mapStyle} {...props} mapStyle={mapStyle} />;
 }

@@ -44,6 +44,12 @@ export function MapboxMap({
     if (isStyleLoaded) cameraStore.setState({ camera: { ...fromGeoJsonPosition(center), zoom } });
   }
 
+  // Android drops a camera event within 10 ms of the previous one, also the last of a movement.
+  function reportIdle(state: MapState): void {
+    reportCamera(state);
+    loadHandlers.onMapIdle();
+  }
+
   return (
     <MapView
       style={FILL_STYLE}
@@ -54,6 +60,7 @@ export function MapboxMap({
       {...ORNAMENT_PROPS}
       {...loadHandlers}
       onCameraChanged={reportCamera}
+      onMapIdle={reportIdle}
       onPress={() => onBackgroundPress?.()}
       onLongPress={({ geometry }) => onLongPress?.(fromGeoJsonPosition(geometry.coordinates))}
     >

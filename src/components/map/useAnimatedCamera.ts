@@ -52,15 +52,21 @@ export function useAnimatedCamera(cameraStore: MapCameraStore): AnimatedCamera {
     },
   );
 
-  useEffect(
-    () =>
-      cameraStore.subscribe(({ targetCamera }, previousState) => {
-        if (targetCamera === previousState.targetCamera) return;
-        const center = toWorldPoint(targetCamera);
-        animateCamera(animatedCamera, center, targetCamera.zoom, CAMERA_ANIMATION_MS);
-      }),
-    [cameraStore, animatedCamera],
-  );
+  useEffect(() => {
+    let animationEndMs = 0;
+    const unsubscribe = cameraStore.subscribe(({ targetCamera }, previousState) => {
+      if (targetCamera === previousState.targetCamera) return;
+      const center = toWorldPoint(targetCamera);
+      animateCamera(animatedCamera, center, targetCamera.zoom, CAMERA_ANIMATION_MS);
+      animationEndMs = Date.now() + CAMERA_ANIMATION_MS;
+    });
+    return () => {
+      unsubscribe();
+      // The map that replaces this one starts at `camera`, which must not stay between two targets.
+      if (Date.now() < animationEndMs)
+        cameraStore.setState(({ targetCamera }) => ({ camera: targetCamera }));
+    };
+  }, [cameraStore, animatedCamera]);
 
   return animatedCamera;
 }
