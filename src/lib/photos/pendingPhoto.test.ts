@@ -15,6 +15,12 @@ it('has no position if the last fix is two minutes old', () => {
   expect(photo).toMatchObject({ lat: null, lon: null });
 });
 
+it('has no position if the accuracy of the fix is 1,500 m', () => {
+  const photo = createPendingPhoto(SCOPE, buildFix({ accuracyM: 1_500 }), DEFAULT_TIME_MS);
+
+  expect(photo).toMatchObject({ lat: null, lon: null });
+});
+
 it('records the UTC offset of the phone', () => {
   expect(createPendingPhoto(SCOPE, null, DEFAULT_TIME_MS).utcOffsetMinutes).toBe(120);
 });

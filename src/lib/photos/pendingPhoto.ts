@@ -3,6 +3,9 @@ import { createId } from '../ids';
 import { getFreshFix, type LocationFix } from '../position/location';
 import { getDeviceTime } from '../time/localTime';
 
+/** A photo stores no accuracy, so the position of a coarser fix would look precise. */
+const MAX_ACCURACY_M = 100;
+
 /** One saved or unsaved find, or the whole excursion if `findId` is null. */
 export interface PhotoScope {
   excursionId: string;
@@ -13,7 +16,7 @@ export interface PhotoScope {
 export type PendingPhoto = PhotoScope &
   Pick<Photo, 'id' | 'fileUri' | 'takenAt' | 'utcOffsetMinutes' | 'lat' | 'lon'>;
 
-/** Describes a photo taken at `nowMs`. It has a position only if `fix` is fresh. */
+/** Describes a photo taken at `nowMs`. It has a position only if `fix` is fresh and accurate. */
 export function createPendingPhoto(
   { excursionId, findId }: PhotoScope,
   fix: LocationFix | null,
@@ -21,6 +24,7 @@ export function createPendingPhoto(
 ): PendingPhoto {
   const id = createId();
   const freshFix = getFreshFix(fix, nowMs);
+  const accurateFix = freshFix && freshFix.accuracyM <= MAX_ACCURACY_M ? freshFix : null;
   return {
     id,
     excursionId,
@@ -28,7 +32,7 @@ export function createPendingPhoto(
     fileUri: `photos/${id}.original.jpg`,
     takenAt: nowMs,
     utcOffsetMinutes: getDeviceTime(nowMs).utcOffsetMinutes,
-    lat: freshFix?.lat ?? null,
-    lon: freshFix?.lon ?? null,
+    lat: accurateFix?.lat ?? null,
+    lon: accurateFix?.lon ?? null,
   };
 }
