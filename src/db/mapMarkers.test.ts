@@ -23,6 +23,15 @@ it('keeps a find at longitude 0 and counts the finds without a position', async 
   });
 });
 
+it('keeps seven decimal places of negative coordinates', async () => {
+  const finds = [buildFind({ lat: -33.8567844, lon: -179.9999999 })];
+  const database = await createTestDatabase({ excursions, finds });
+
+  const { markers } = await loadMapContent(database, NO_FILTER);
+
+  expect(markers).toMatchObject([{ lat: -33.8567844, lon: -179.9999999 }]);
+});
+
 it.each([
   [0, 'absence'],
   [null, 'presence'],

@@ -28,7 +28,13 @@ interface TemplateRow extends LegendEntry {
   findsJson: string;
 }
 
-type FindTuple = [id: string, lat: number, lon: number, isAbsence: 0 | 1];
+type FindTuple = [id: string, latUnits: number, lonUnits: number, isAbsence: 0 | 1];
+
+/** A unit is about 1 cm. SQLite formats an integer several times faster than a real number. */
+const UNITS_PER_DEGREE = 10_000_000;
+
+const FIND_TUPLE_SQL = `json_array(finds.id, CAST(round(lat * ${UNITS_PER_DEGREE}) AS INTEGER),
+  CAST(round(lon * ${UNITS_PER_DEGREE}) AS INTEGER), count IS 0)`;
 
 /** Returns one JSON text per template, since a row per find is several times slower to transfer. */
 function listTemplateRows(
@@ -41,28 +47,26 @@ function listTemplateRows(
   };
   const conditions = Object.keys(requiredValues).map((column) => `${column} = ?`);
   // The colour ignores the filter, so that a template looks the same on every map.
+  // CROSS JOIN makes `templates` the outer loop, so that grouping needs no sort.
   return reader.getRows(
-    `SELECT id, name, markerCount, omittedFindCount, findsJson,
+    `SELECT templates.id, name, count(lat) AS markerCount, count(*) - count(lat) AS omittedFindCount,
+       json_group_array(${FIND_TUPLE_SQL}) FILTER (WHERE lat IS NOT NULL) AS findsJson,
        (SELECT count(*) FROM templates AS earlier WHERE earlier.rowid < templates.rowid
           AND EXISTS (SELECT 1 FROM finds WHERE templateId = earlier.id)) AS colorIndex
-     FROM (
-       SELECT templateId, count(lat) AS markerCount, count(*) - count(lat) AS omittedFindCount,
-         json_group_array(json_array(id, lat, lon, count IS 0))
-           FILTER (WHERE lat IS NOT NULL) AS findsJson
-       FROM finds WHERE ${conditions.join(' AND ') || 'TRUE'} GROUP BY templateId
-     ) JOIN templates ON id = templateId
-     ORDER BY colorIndex`,
+     FROM templates CROSS JOIN finds ON templateId = templates.id
+     WHERE ${conditions.join(' AND ') || 'TRUE'}
+     GROUP BY templates.rowid ORDER BY templates.rowid`,
     Object.values(requiredValues),
   );
 }
 
 function parseFindMarkers({ findsJson, colorIndex }: TemplateRow): FindMarker[] {
   const tuples: FindTuple[] = JSON.parse(findsJson);
-  return tuples.map(([id, lat, lon, isAbsence]) => ({
+  return tuples.map(([id, latUnits, lonUnits, isAbsence]) => ({
     id,
     kind: isAbsence ? 'absence' : 'presence',
-    lat,
-    lon,
+    lat: latUnits / UNITS_PER_DEGREE,
+    lon: lonUnits / UNITS_PER_DEGREE,
     colorIndex,
   }));
 }
