@@ -5,7 +5,8 @@ import {
   buildTemplate,
   TEMPLATE_ID,
 } from '../dev/records/builders';
-import { getCenterPx, longPressMap, openExcursionMap, openMap, pinchMap } from './pages/map';
+import { getCenterPx, pinchElement } from './pages/gestures';
+import { longPressMap, openExcursionMap, openMap } from './pages/map';
 import { enterUnverifiedName, saveFindForm } from './pages/recording';
 import { expect, test } from './support/fixtures';
 
@@ -155,7 +156,7 @@ test('zooms with a pinch', async ({ app }) => {
   await openMap(app);
   await expect(app.getByTestId('scaleBar')).toHaveText('100 m');
 
-  await pinchMap(app, 80, 380);
+  await pinchElement(app.getByTestId('greyMap'), 80, 380);
 
   await expect(app.getByTestId('scaleBar')).toHaveText('20 m');
 });

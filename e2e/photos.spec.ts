@@ -1,5 +1,6 @@
 import { buildExcursion, buildFind, buildPhoto, DEFAULT_TIME_MS } from '../dev/records/builders';
-import { deleteStoredFile, openPhotosTab, pinchOutwards } from './pages/photos';
+import { pinchElement } from './pages/gestures';
+import { deleteStoredFile, openPhotosTab } from './pages/photos';
 import { expect, test } from './support/fixtures';
 
 const finds = ['Cypripedium calceolus', 'Gonepteryx rhamni', 'Lanius collurio'].map(
@@ -88,7 +89,7 @@ test('a pinch zooms the photo', async ({ app }) => {
   const currentPage = app.getByTestId('currentPage');
   await currentPage.waitFor();
 
-  await pinchOutwards(app);
+  await pinchElement(currentPage, 60, 300);
 
   await expect.poll(async () => (await currentPage.boundingBox())?.width).toBeGreaterThan(600);
 });

@@ -19,15 +19,3 @@ export function deleteStoredFile(app: PreviewApp, relativePath: string) {
     relativePath,
   );
 }
-
-/** Moves two touch points apart at the centre of the screen. */
-export async function pinchOutwards(app: PreviewApp) {
-  const session = await app.page.context().newCDPSession(app.page);
-  for (let offset = 30; offset <= 150; offset += 10) {
-    await session.send('Input.dispatchTouchEvent', {
-      type: offset === 30 ? 'touchStart' : 'touchMove',
-      touchPoints: [195 - offset, 195 + offset].map((x, id) => ({ x, y: 422, id })),
-    });
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-}
