@@ -12,7 +12,7 @@ function CountText({ count, color }: { count: number; color: string }): ReactEle
       variant="small"
       weight="bold"
       allowFontScaling={false}
-      className="px-1 tabular-nums"
+      className="px-1"
       style={[{ color }, count > MAX_FULL_SIZE_COUNT && { fontSize: 10 }]}
     >
       {count}

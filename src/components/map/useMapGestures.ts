@@ -2,8 +2,9 @@ import { useCallback, useMemo } from 'react';
 import { type ComposedGesture, Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { cancelAnimation, type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { clampValue } from '~/lib/clampValue';
 import { CAMERA_ANIMATION_MS, clampZoom, type MapSize } from '~/lib/map/camera';
-import { clampValue, getWorldSizePx, toCoordinates, type WorldPoint } from '~/lib/map/projection';
+import { getWorldSizePx, toCoordinates, type WorldPoint } from '~/lib/map/projection';
 import type { MapViewProps } from '~/services/mapView';
 import { animateCamera, type AnimatedCamera } from './useAnimatedCamera';
 

@@ -1,6 +1,7 @@
+import { clampValue } from '../clampValue';
 import type { Coordinates } from '../entities';
 import { getRange } from '../range';
-import { clampValue, getDeltaX, getWorldSizePx, toCoordinates, toWorldPoint } from './projection';
+import { getDeltaX, getWorldSizePx, toCoordinates, toWorldPoint } from './projection';
 
 export const MIN_ZOOM = 0;
 export const MAX_ZOOM = 20;

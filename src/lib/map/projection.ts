@@ -1,3 +1,4 @@
+import { clampValue } from '../clampValue';
 import type { Coordinates } from '../entities';
 
 /** The width of the world at zoom 0, as in Mapbox. */
@@ -11,11 +12,6 @@ const PICKED_DECIMAL_PLACES = 6;
 export interface WorldPoint {
   x: number;
   y: number;
-}
-
-export function clampValue(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(Math.max(value, min), max);
 }
 
 export function getWorldSizePx(zoom: number): number {

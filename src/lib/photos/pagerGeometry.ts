@@ -1,4 +1,5 @@
 /** The `worklet` directives let gesture callbacks call these functions on the UI thread. */
+import { clampValue } from '../clampValue';
 import type { Size } from './photoSize';
 
 const MAX_SCALE = 6;
@@ -30,7 +31,7 @@ export function getSwipeStep(translationX: number, velocityX: number, pageWidth:
 /** Multiplies the scale by `factor`, within its limits, and keeps `focus` at its position. */
 export function scaleZoom(zoom: Zoom, factor: number, focus: Offset): Zoom {
   'worklet';
-  const scale = Math.min(Math.max(zoom.scale * factor, 1), MAX_SCALE);
+  const scale = clampValue(zoom.scale * factor, 1, MAX_SCALE);
   const ratio = scale / zoom.scale;
   return {
     scale,
@@ -45,7 +46,7 @@ export function constrainZoom({ scale, x, y }: Zoom, photo: Size, viewport: Size
   const fitScale = Math.min(viewport.width / photo.width, viewport.height / photo.height);
   function constrainOffset(offset: number, edge: keyof Size): number {
     const limit = (photo[edge] * fitScale * scale - viewport[edge]) / 2;
-    return limit > 0 ? Math.min(Math.max(offset, -limit), limit) : 0;
+    return limit > 0 ? clampValue(offset, -limit, limit) : 0;
   }
   return { scale, x: constrainOffset(x, 'width'), y: constrainOffset(y, 'height') };
 }

@@ -42,7 +42,7 @@ function CenterCoordinates({ cameraStore }: { cameraStore: MapCameraStore }): Re
   const coordFormat = useSetting('coordFormat');
   const language = useLanguage();
   return (
-    <Text testID="centerCoordinates" weight="semibold" className="text-center tabular-nums">
+    <Text testID="centerCoordinates" weight="semibold" className="text-center">
       {formatCoordinates(normalizeCoordinates(camera), coordFormat, language)}
     </Text>
   );

@@ -47,7 +47,6 @@ export function MediaHeader({ title, action }: MediaHeaderProps): ReactElement {
           weight="semibold"
           color="onFill"
           maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-          className="tabular-nums"
         >
           {title}
         </Text>

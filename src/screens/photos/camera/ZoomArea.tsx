@@ -2,9 +2,9 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { clamp } from 'react-native-reanimated';
 import { IconButton } from '~/components/ui/IconButton';
 import { ProgressBar } from '~/components/ui/ProgressBar';
+import { clampValue } from '~/lib/clampValue';
 
 const BUTTON_ZOOM_STEP = 0.25;
 
@@ -12,7 +12,7 @@ const BUTTON_ZOOM_STEP = 0.25;
 export function ZoomArea({ children }: { children: (zoom: number) => ReactNode }): ReactElement {
   const { t } = useTranslation();
   const [zoom, setZoom] = useState(0);
-  const changeZoom = (step: number): void => setZoom((current) => clamp(current + step, 0, 1));
+  const changeZoom = (step: number): void => setZoom((current) => clampValue(current + step, 0, 1));
   const pinch = Gesture.Pinch()
     .runOnJS(true)
     .onChange(({ scaleChange }) => changeZoom(Math.log10(scaleChange)));
