@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { ErrorNotice } from '~/components/ErrorNotice';
 import { LowStorageNotice } from '~/components/LowStorageNotice';
 import { Chip } from '~/components/ui/Chip';
+import { BAR_MAX_FONT_SCALE, MaxFontScaleContext } from '~/components/ui/Text';
 import { useScreenAwake } from '~/hooks/useScreenAwake';
 import type { PhotoScope } from '~/lib/photos/pendingPhoto';
 import type { FlashMode, ViewfinderHandle } from '~/services/camera';
@@ -47,7 +48,7 @@ export function CameraSession({ scope, onError }: CameraSessionProps): ReactElem
     />
   );
   return (
-    <>
+    <MaxFontScaleContext value={BAR_MAX_FONT_SCALE}>
       <MediaHeader title={title} action={flashChip} />
       {captureError === null ? <LowStorageNotice /> : <ErrorNotice error={captureError} />}
       <View className="flex-1 justify-center">
@@ -66,6 +67,6 @@ export function CameraSession({ scope, onError }: CameraSessionProps): ReactElem
         </ZoomArea>
       </View>
       <ShutterBar scope={scope} isReady={isReady} isCapturing={isCapturing} onShutter={takePhoto} />
-    </>
+    </MaxFontScaleContext>
   );
 }

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '~/components/ui/IconButton';
+import { BAR_MAX_FONT_SCALE, MaxFontScaleContext } from '~/components/ui/Text';
 import { useFeedback } from '~/hooks/useFeedback';
 import { useRecordStorage } from '~/hooks/useRecordStorage';
 import { deletePhoto } from '~/operations/photos';
@@ -81,13 +82,13 @@ export function PhotoViewer({
   );
   const counter = t('photos.counter', { number: slideshow.index + 1, total: photoIds.length });
   return (
-    <>
+    <MaxFontScaleContext value={BAR_MAX_FONT_SCALE}>
       <PhotoPager slideshow={slideshow} onTap={() => setAreControlsVisible(!areControlsVisible)} />
       {areControlsVisible && <MediaHeader title={counter} action={deleteButton} />}
       <MediaFooter>
         <PhotoCaption photoId={photoId} isFindFormOpen={isFindFormOpen} />
         {areControlsVisible && photoIds.length > 1 && <PlaybackControls slideshow={slideshow} />}
       </MediaFooter>
-    </>
+    </MaxFontScaleContext>
   );
 }
