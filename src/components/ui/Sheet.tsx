@@ -41,7 +41,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
                 variant="header"
                 numberOfLines={3}
                 maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-                className="flex-1"
+                className="flex-1 py-2"
               >
                 {title}
               </Text>

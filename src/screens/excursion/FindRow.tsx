@@ -14,7 +14,7 @@ import { playSaveHaptic, useFeedback } from '~/hooks/useFeedback';
 import { useFindDeletion } from '~/hooks/useFindDeletion';
 import { useLanguage } from '~/hooks/useLanguage';
 import { useDatabase } from '~/hooks/useRecordStorage';
-import { formatAttributeValue } from '~/lib/attributes/formatAttributeValue';
+import { formatStandaloneValue } from '~/lib/attributes/formatAttributeValue';
 import type { Attribute, Position } from '~/lib/entities';
 import { getObservedTime } from '~/lib/finds/findDraft';
 import { isJsonEqual } from '~/lib/json';
@@ -107,7 +107,7 @@ export const FindRow = memo(function FindRow({ find, attributes }: FindRowProps)
   const confirmDeletion = useFindDeletion();
   const valueTexts = attributes.map((attribute) => {
     const value = find.values[attribute.id];
-    return value !== undefined && formatAttributeValue(attribute, value, language, t);
+    return value !== undefined && formatStandaloneValue(attribute, value, language, t);
   });
   const details = [
     formatTime(getObservedTime(find)),
