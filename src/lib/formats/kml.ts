@@ -1,4 +1,3 @@
-import type { Find } from '../entities';
 import { getCoordinates } from '../position/location';
 import type { Cell, Column } from './csv';
 import type { FileFormat, FindRow } from './exportRows';
@@ -29,12 +28,14 @@ const GDAL_FIELD_NAMES = [
   'icon',
 ];
 
-const FIND_FIELDS: Column<Find>[] = [
-  ['findId', (find) => find.id],
-  ['scientificName', (find) => find.scientificName],
-  ['individualCount', (find) => find.count],
-  ['occurrenceStatus', getOccurrenceStatus],
-  ['accuracyM', (find) => roundAccuracy(find.accuracyM)],
+const FIND_FIELDS: Column<FindRow>[] = [
+  ['findId', ({ find }) => find.id],
+  ['scientificName', ({ find }) => find.scientificName],
+  ['individualCount', ({ find }) => find.count],
+  ['occurrenceStatus', ({ find }) => getOccurrenceStatus(find)],
+  ['accuracyM', ({ find }) => roundAccuracy(find.accuracyM)],
+  ['excursionName', ({ excursion }) => excursion.name],
+  ['recordedBy', ({ excursion }) => excursion.observers],
 ];
 
 const RESERVED_NAMES = [...GDAL_FIELD_NAMES, ...FIND_FIELDS.map(([name]) => name)];
@@ -66,10 +67,10 @@ function escapeReservedName(columnName: string): string {
   return RESERVED_NAME_PATTERN.test(columnName) ? `${columnName}_` : columnName;
 }
 
-function serializeExtendedData({ find, attributeValues }: FindRow): string {
+function serializeExtendedData(row: FindRow): string {
   return [
-    ...FIND_FIELDS.map(([name, getCell]) => serializeData(name, getCell(find))),
-    ...[...attributeValues].map(([{ name }, value]) =>
+    ...FIND_FIELDS.map(([name, getCell]) => serializeData(name, getCell(row))),
+    ...[...row.attributeValues].map(([{ name }, value]) =>
       serializeData(escapeReservedName(name), value),
     ),
   ].join('');

@@ -162,6 +162,18 @@ it('gives a placemark its time, count and attributes', async () => {
   expect(placemark?.ExtendedData.Data).toContainEqual({ name: 'height', value: '1.5' });
 });
 
+it('gives a placemark its excursion and observers', async () => {
+  const archive = await exportRecords({
+    excursions: [buildExcursion({ name: 'Zaun Nord', observers: 'J. Okafor' })],
+    finds: [buildFind()],
+  });
+
+  expect(archive.readPlacemarks()[0]?.ExtendedData.Data.slice(-2)).toEqual([
+    { name: 'excursionName', value: 'Zaun Nord' },
+    { name: 'recordedBy', value: 'J. Okafor' },
+  ]);
+});
+
 it('keeps a Darwin Core record on one line, with dynamicProperties that parse back', async () => {
   const archive = await exportFind({
     notes: 'x\r\ny',

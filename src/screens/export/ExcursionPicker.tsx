@@ -18,8 +18,11 @@ interface ExcursionPickerProps {
   onConfirm: (excursionIds: string[]) => void;
 }
 
-function matchesFilter({ name, siteName, date }: ExcursionRow, filterText: string): boolean {
-  const searchedText = joinDetails([name, siteName, date]).toLowerCase();
+function matchesFilter(
+  { name, siteName, observers, date }: ExcursionRow,
+  filterText: string,
+): boolean {
+  const searchedText = joinDetails([name, siteName, observers, date]).toLowerCase();
   return filterText
     .toLowerCase()
     .split(' ')
@@ -77,6 +80,7 @@ export function ExcursionPicker({ initialIds, onConfirm }: ExcursionPickerProps)
                     formatDate(row.date, language),
                     t('counts.finds', { count: row.findCount }),
                     row.siteName !== row.name && row.siteName,
+                    row.observers,
                   ])}
                   isChecked={selectedIds.has(row.id)}
                   onChange={(isChecked) => setSelected([row], isChecked)}
