@@ -99,7 +99,7 @@ test('explains a truncated backup and a lack of space, and changes nothing', asy
   await app.pressDialogButton('Close');
   await app.setSimulation({ isDiskFull: true });
   await chooseBackupFile(app, backupFile);
-  await expect(app.getDialog()).toContainText(/Free up at least \d+ kB/);
+  await expect(app.getDialog()).toContainText(/Free up at least \d+\skB/);
 
   expect((await app.readRecords()).excursions).toEqual([]);
   expect(await app.listFiles()).toEqual([]);

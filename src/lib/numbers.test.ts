@@ -47,5 +47,5 @@ it('groups the digits of a count in German', () => {
 });
 
 it('formats megabytes with one decimal', () => {
-  expect(formatByteCount(6_840_000, 'en')).toBe('6.8 MB');
+  expect(formatByteCount(6_840_000, 'en')).toBe('6.8\u00a0MB');
 });

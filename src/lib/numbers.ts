@@ -44,5 +44,5 @@ export function formatByteCount(byteCount: number, language: Language): string {
     size /= 1000;
     unitIndex += 1;
   }
-  return `${formatDecimal(size, language, unitIndex === 0 ? 0 : 1)} ${BYTE_UNITS[unitIndex]}`;
+  return `${formatDecimal(size, language, unitIndex === 0 ? 0 : 1)}\u00a0${BYTE_UNITS[unitIndex]}`;
 }

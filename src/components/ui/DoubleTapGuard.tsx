@@ -19,6 +19,7 @@ const DoubleTapGuardContext = createContext<() => void>(() => undefined);
 
 /** Keeps the second tap of a double tap from pressing a control that the first tap revealed. */
 export function DoubleTapGuard({ children }: { children: ReactNode }): ReactElement {
+  const viewRef = useRef<View>(null);
   const lastTouchAreaRef = useRef<Area | null>(null);
   const [blockedArea, setBlockedArea] = useState<Area | null>(null);
   const blockSecondTap = useCallback(() => setBlockedArea(lastTouchAreaRef.current), []);
@@ -30,8 +31,10 @@ export function DoubleTapGuard({ children }: { children: ReactNode }): ReactElem
   }, [blockedArea]);
 
   /** Returns false, so that the touch still reaches its target. */
-  function recordTouch({ currentTarget, nativeEvent }: GestureResponderEvent): boolean {
-    const origin = currentTarget.getBoundingClientRect();
+  function recordTouch({ nativeEvent }: GestureResponderEvent): boolean {
+    // React Native leaves the event's `currentTarget` null while it negotiates the responder.
+    const origin = viewRef.current?.getBoundingClientRect();
+    if (!origin) return false;
     lastTouchAreaRef.current = {
       left: nativeEvent.pageX - origin.x - BLOCKED_AREA_SIZE / 2,
       top: nativeEvent.pageY - origin.y - BLOCKED_AREA_SIZE / 2,
@@ -42,7 +45,7 @@ export function DoubleTapGuard({ children }: { children: ReactNode }): ReactElem
   }
 
   return (
-    <View className="flex-1" onStartShouldSetResponderCapture={recordTouch}>
+    <View ref={viewRef} collapsable={false} className="flex-1" onStartShouldSetResponderCapture={recordTouch}>
       <DoubleTapGuardContext value={blockSecondTap}>{children}</DoubleTapGuardContext>
       {blockedArea && <View collapsable={false} className="absolute" style={blockedArea} />}
     </View>

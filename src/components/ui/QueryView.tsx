@@ -20,7 +20,7 @@ export function LoadingState({ message }: { message?: string }): ReactElement {
   );
 }
 
-export function ErrorState({
+function ErrorState({
   error,
   onRetry,
 }: {

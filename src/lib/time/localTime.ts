@@ -14,7 +14,7 @@ export function getDeviceTime(timestampMs: number = Date.now()): LocalTime {
 }
 
 /** Returns a date whose UTC fields are the wall-clock fields of `time`. */
-export function toWallClockDate(time: LocalTime): Date {
+function toWallClockDate(time: LocalTime): Date {
   return new Date(time.timestampMs + time.utcOffsetMinutes * MS_PER_MINUTE);
 }
 
