@@ -30,12 +30,13 @@ export function DatabaseList({ storage }: { storage: TaxonStorage }): ReactEleme
 
   if (!bundled.data) return <QueryView query={bundled} />;
   if (!imported.data) return <QueryView query={imported} />;
+  const isFirstImportRunning = imported.data.length === 0 && jobStatus === 'running';
   return (
     <ScrollView ref={scrollRef}>
       <ImportJobCard />
-      <SectionCaption title={t('databases.importedSection')} />
+      {!isFirstImportRunning && <SectionCaption title={t('databases.importedSection')} />}
       <DatabaseRows databases={[...imported.data].reverse()} onDelete={deleteDatabase} />
-      {imported.data.length === 0 && jobStatus !== 'running' && (
+      {imported.data.length === 0 && !isFirstImportRunning && (
         <ListRow
           leading={<IconTile icon="document-text-outline" tone="secondary" />}
           title={t('databases.emptyTitle')}
