@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { isShortCode } from '~/lib/attributes/formatAttributeValue';
 import { Chip } from '../ui/Chip';
 import { type FieldProps, FormField } from '../ui/FormField';
 import type { Option } from '../ui/OptionSheet';
@@ -17,12 +18,14 @@ export function ChipField<Value>({
   onSelect,
   ...fieldProps
 }: ChipFieldProps<Value>): ReactElement {
+  // Without check mark and wide gaps, a scale of seven codes fits on one line.
+  const isCompact = options.every(({ label }) => isShortCode(label));
   return (
     <FormField {...fieldProps}>
       <View
         role="radiogroup"
         aria-label={fieldProps.label}
-        className="-my-1 flex-row flex-wrap gap-x-2"
+        className={`-my-1 flex-row flex-wrap ${isCompact ? 'gap-x-[3px]' : 'gap-x-2'}`}
       >
         {options.map((option) => (
           <Chip
@@ -31,7 +34,7 @@ export function ChipField<Value>({
             label={option.label}
             numberOfLines={4}
             isSelected={option.value === value}
-            icon={option.value === value ? 'checkmark' : undefined}
+            icon={option.value === value && !isCompact ? 'checkmark' : undefined}
             onPress={() => onSelect(option.value)}
           />
         ))}

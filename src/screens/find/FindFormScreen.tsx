@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryView } from '~/components/ui/QueryView';
-import { Screen } from '~/components/ui/Screen';
+import { QueryScreen } from '~/components/ui/QueryScreen';
 import { useQuery } from '~/hooks/useQuery';
 import type { FindPrefill } from '~/lib/finds/findDraft';
 import { createId } from '~/lib/ids';
@@ -27,11 +26,8 @@ export function FindFormScreen({ route }: RootScreenProps<'FindForm'>): ReactEle
   const query = useQuery(loadFindForm, excursionId, openFind.findId, openFind.prefill);
 
   if (!query.data) {
-    return (
-      <Screen title={t(findId ? 'find.editTitle' : 'find.newTitle')} dismissal="close">
-        <QueryView query={query} />
-      </Screen>
-    );
+    const title = t(findId ? 'find.editTitle' : 'find.newTitle');
+    return <QueryScreen title={title} dismissal="close" query={query} />;
   }
   return (
     <FindForm

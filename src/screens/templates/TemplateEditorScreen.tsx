@@ -3,7 +3,7 @@ import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AboveKeyboard } from '~/components/ui/AboveKeyboard';
 import { ButtonPair } from '~/components/ui/ButtonPair';
-import { QueryView } from '~/components/ui/QueryView';
+import { QueryScreen } from '~/components/ui/QueryScreen';
 import { Footer, Screen } from '~/components/ui/Screen';
 import { TextField } from '~/components/ui/TextField';
 import { useQuery } from '~/hooks/useQuery';
@@ -67,9 +67,5 @@ export function TemplateEditorScreen({ route }: RootScreenProps<'TemplateEditor'
   const query = useQuery(loadTemplateEditor, templateId);
   const title = t(templateId ? 'templates.edit' : 'templates.new');
   if (query.data) return <TemplateForm title={title} data={query.data} />;
-  return (
-    <Screen title={title} dismissal="close">
-      <QueryView query={query} />
-    </Screen>
-  );
+  return <QueryScreen title={title} dismissal="close" query={query} />;
 }
