@@ -7,7 +7,6 @@ import {
   getChip,
   importTemplateFile,
   openTemplate,
-  runTemplateAction,
 } from '../pages/templates';
 import { captureDialog, captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
@@ -64,6 +63,7 @@ function buildRecords() {
         organismGroup: 'birds',
         count: 2,
       }),
+      buildFind({ templateId, observedAt: 0 }),
     ],
   };
 }
@@ -75,9 +75,14 @@ test('template list', async ({ app }) => {
   await app.openMenuEntry('Templates');
   await captureScreen(app, 'templates-list');
   await captureDialog(app, 'templates-actions', app.getButton('Actions for “Breeding birds”'));
-  await runTemplateAction(app, LONG_NAME, 'Delete');
-  await captureScreen(app, 'templates-delete');
-  await app.pressDialogButton('Cancel');
+  const longNameCard = app.getByTestId('template').filter({ hasText: LONG_NAME });
+  await app.swipeHorizontally(longNameCard, -180);
+  await captureScreen(app, 'templates-swiped');
+  await captureDialog(
+    app,
+    'templates-delete',
+    longNameCard.getByRole('button', { name: 'Delete' }),
+  );
   await importTemplateFile(
     app,
     JSON.stringify({ ...file, attributes: [{ ...records.attributes[0], key: 'Sex' }] }),
@@ -129,7 +134,7 @@ test('template editor', async ({ app }) => {
 test('attributes of a find', async ({ app }) => {
   await app.insertRecords(buildRecords());
   await app.openExcursion('Isarauen North');
-  await app.getByTestId('find').click();
+  await app.getByTestId('find').first().click();
   await app.pressButton('Carry over Sex to the next finds');
   await captureScreen(app, 'find-attributes');
   await captureDialog(app, 'find-attribute-picker', app.getButton('Territory: Territory C'));
@@ -138,12 +143,16 @@ test('attributes of a find', async ({ app }) => {
   await getChip(app, 'Choice').click();
   await app.pressButton('This find only');
   await captureScreen(app, 'attribute-errors');
-  await app.pressButton('Life stage');
+  await app.pressButton('Braun-Blanquet cover');
   await captureScreen(app, 'attribute-preset');
   await app.pressButton('This find only');
-  await getChip(app, 'adult').click();
+  await getChip(app, '+').click();
   await captureScreen(app, 'find-own-attribute');
   await app.getTextbox('Perch height').fill('75');
   await app.pressButton('Save');
   await captureScreen(app, 'find-attribute-error');
+  await captureDialog(app, 'find-step-unsaved', app.getButton('Previous find'));
+  await app.start();
+  await app.pressButton('Resume find');
+  await captureScreen(app, 'find-resumed');
 });
