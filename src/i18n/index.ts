@@ -2,8 +2,8 @@
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { de } from './locales/de';
-import { en } from './locales/en';
+import de from './locales/de.json';
+import en from './locales/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

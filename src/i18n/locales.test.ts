@@ -1,6 +1,6 @@
 import { selectLanguage } from './languages';
-import { de } from './locales/de';
-import { en } from './locales/en';
+import de from './locales/de.json';
+import en from './locales/en.json';
 
 function listTexts(resource: object, prefix = ''): [string, string][] {
   return Object.entries(resource).flatMap(([key, value]) =>

@@ -1,7 +1,7 @@
 import { strToU8 } from 'fflate';
 import type { Language } from '~/i18n/languages';
-import { de } from '~/i18n/locales/de';
-import { en } from '~/i18n/locales/en';
+import de from '~/i18n/locales/de.json';
+import en from '~/i18n/locales/en.json';
 import { escapeXml } from '../formats/xml';
 import type { ErrorStatus } from './request';
 

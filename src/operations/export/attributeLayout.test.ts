@@ -1,4 +1,4 @@
-import { de } from '~/i18n/locales/de';
+import de from '~/i18n/locales/de.json';
 import type { Attribute, AttributeValues } from '~/lib/entities';
 import { buildAttribute, buildFind } from '../../../dev/records/builders';
 import { exportRecords } from '../../../dev/testing/exportRecords';

@@ -1,7 +1,7 @@
 import { PAGE_SIZE } from '~/db/exportPages';
 import type { ExportScope } from '~/db/exportScope';
-import { de } from '~/i18n/locales/de';
-import { en } from '~/i18n/locales/en';
+import de from '~/i18n/locales/de.json';
+import en from '~/i18n/locales/en.json';
 import type { Language } from '~/i18n/languages';
 import type { OperationOptions, Progress } from '~/lib/async/cancellation';
 import { createCheckpoint } from '~/lib/async/checkpoint';
