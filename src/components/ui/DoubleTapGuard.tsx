@@ -45,7 +45,12 @@ export function DoubleTapGuard({ children }: { children: ReactNode }): ReactElem
   }
 
   return (
-    <View ref={viewRef} collapsable={false} className="flex-1" onStartShouldSetResponderCapture={recordTouch}>
+    <View
+      ref={viewRef}
+      collapsable={false}
+      className="flex-1"
+      onStartShouldSetResponderCapture={recordTouch}
+    >
       <DoubleTapGuardContext value={blockSecondTap}>{children}</DoubleTapGuardContext>
       {blockedArea && <View collapsable={false} className="absolute" style={blockedArea} />}
     </View>

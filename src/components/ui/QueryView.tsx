@@ -20,13 +20,7 @@ export function LoadingState({ message }: { message?: string }): ReactElement {
   );
 }
 
-function ErrorState({
-  error,
-  onRetry,
-}: {
-  error: unknown;
-  onRetry: () => void;
-}): ReactElement {
+function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactElement {
   const { t } = useTranslation();
   return (
     <EmptyState
