@@ -63,9 +63,10 @@ export async function* readTable<Column extends string>(
   const stream = await openEntry(archivePath, fileName);
   if (!stream) return;
   let columnIndexes: [Column, number][] = [];
+  let neededFieldCount = 0;
 
   function parseRow(line: string): TableRow<Column> {
-    const fields = line.split('\t');
+    const fields = line.split('\t', neededFieldCount);
     const row = {} as TableRow<Column>;
     for (const [column, index] of columnIndexes) row[column] = unescapeField(fields[index]);
     return row;
@@ -76,6 +77,7 @@ export async function* readTable<Column extends string>(
     if (headerLine) {
       const headers = headerLine.split('\t').map((header) => header.trim().replace(/^col:/, ''));
       columnIndexes = columns.map((column) => [column, headers.indexOf(column)]);
+      neededFieldCount = Math.max(...columnIndexes.map(([, index]) => index)) + 1;
     }
     yield lines.map(parseRow);
   }
