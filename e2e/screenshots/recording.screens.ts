@@ -23,6 +23,10 @@ test('sample data', async ({ app }) => {
   await captureDialog(app, 'finds-resume', app.getButton('Resume excursion'));
   await app.pressButton('Resume excursion');
   await app.pressDialogButton('Resume excursion');
+  await app
+    .getButton(/^Add another find/)
+    .first()
+    .waitFor();
   await captureScreen(app, 'finds-active');
   await app.getByTestId('find').first().click();
   await captureScreen(app, 'find-saved');
